@@ -1,0 +1,21 @@
+import type { Settings } from './settings';
+import type { ShapeContent, ShapeMeasurement } from './shape';
+import type { Unit } from './units';
+
+/** A value in m² or m, and the unit in which to show it. */
+export interface Quantity {
+  baseValue: number;
+  unit: Unit;
+}
+
+export type DefaultUnits = Pick<Settings, 'areaUnit' | 'lengthUnit'>;
+
+/** Returns a polygon's area or a polyline's length. */
+export function getShapeQuantity(
+  { areaM2, lengthM, displayUnit }: ShapeMeasurement & Pick<ShapeContent, 'displayUnit'>,
+  { areaUnit, lengthUnit }: DefaultUnits,
+): Quantity {
+  return areaM2 === null
+    ? { baseValue: lengthM, unit: displayUnit ?? lengthUnit }
+    : { baseValue: areaM2, unit: displayUnit ?? areaUnit };
+}
