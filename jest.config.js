@@ -18,11 +18,27 @@ const ES_MODULE_PACKAGES = [
   'tinyqueue',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Use the source, as Metro does. Worklets in the CommonJS build capture all of `react-native`.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  testTimeout: 60_000,
+  setupFiles: ['<rootDir>/test/setup/hermes.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  // Tests without JSX skip the UI set-up, which takes seconds to load.
+  projects: [
+    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.test.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'ui',
+      testMatch: ['**/*.test.tsx'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/ui.ts'],
+    },
+  ],
 };
