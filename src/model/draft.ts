@@ -11,6 +11,8 @@ export interface DraftSegment {
   points: LatLng[];
   /** Upper bound for the simplification tolerance. 0 keeps `points` exact. */
   maxToleranceM: number;
+  /** How far past the draft's start this segment may run and still be trimmed as an overshoot. */
+  maxOvershootM: number;
   /** Whether the position was unknown between the previous segment and this one. */
   followsGap: boolean;
 }
