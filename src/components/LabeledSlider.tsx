@@ -1,0 +1,62 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { SIZES, SPACING } from '../theme/tokens';
+import { Text } from './Text';
+
+interface LabeledSliderProps {
+  label: string;
+  valueText: string;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  onChange(value: number): void;
+  /** Called once, when the finger lifts. */
+  onComplete(value: number): void;
+}
+
+export function LabeledSlider({
+  label,
+  valueText,
+  value,
+  min,
+  max,
+  step,
+  onChange,
+  onComplete,
+}: LabeledSliderProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <Text aria-hidden style={styles.label}>
+        {label}
+      </Text>
+      <Slider
+        accessibilityLabel={label}
+        aria-valuetext={valueText}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        onValueChange={onChange}
+        onSlidingComplete={onComplete}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor={colors.track}
+        thumbTintColor={colors.primary}
+        style={styles.slider}
+      />
+      <Text color="textSecondary" style={styles.value}>
+        {valueText}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { minWidth: 76 },
+  slider: { flex: 1, height: SIZES.touchTarget },
+  value: { minWidth: 52, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,123 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme/theme';
+import { MOTION_DURATION_MS, RADII, SHADOWS, SIZES, SPACING } from '../theme/tokens';
+import { IsInSheetContext } from './TextInput';
+
+interface SheetProps {
+  /** A swipe down or Android Back. The owner then unmounts the sheet. */
+  onClose(): void;
+  /** Reports the height in dp, with the bottom inset, and 0 on unmount. */
+  onHeightChange?(height: number): void;
+  /** Fixes the height in dp and removes scrolling and margins, for a child that is a list. */
+  height?: number;
+  children: ReactNode;
+}
+
+const MAX_WINDOW_FRACTION = 0.62;
+const HANDLE_HEIGHT = 20;
+
+/** A non-modal bottom sheet that is open while mounted. Its parent must fill the screen. */
+export function Sheet({ onClose, onHeightChange, height, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: MOTION_DURATION_MS });
+  const snapPoints = useMemo(() => (height === undefined ? undefined : [height]), [height]);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const maxHeight = window.height * MAX_WINDOW_FRACTION;
+  const sheetHeight = height ?? Math.min(measuredHeight, maxHeight);
+
+  const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
+  useEffect(() => reportHeight(sheetHeight), [sheetHeight]);
+  useEffect(() => () => reportHeight(0), []);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <BottomSheet
+      // The default groups all content into one screen reader element with an English label.
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      snapPoints={snapPoints}
+      enableDynamicSizing={height === undefined}
+      maxDynamicContentSize={maxHeight}
+      topInset={insets.top}
+      enablePanDownToClose
+      // Sliders and lists need the drags on the content.
+      enableContentPanningGesture={false}
+      keyboardBehavior="interactive"
+      keyboardBlurBehavior="restore"
+      animationConfigs={animationConfigs}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{ marginHorizontal: Math.max(0, (window.width - SIZES.readableWidth) / 2) }}
+      onClose={onClose}
+    >
+      <IsInSheetContext value>
+        {height === undefined ? (
+          <BottomSheetScrollView
+            testID="sheet"
+            keyboardShouldPersistTaps="handled"
+            onContentSizeChange={(_width: number, contentHeight: number) =>
+              setMeasuredHeight(contentHeight + HANDLE_HEIGHT)
+            }
+          >
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        ) : (
+          <View
+            testID="sheet"
+            style={{ height: height - HANDLE_HEIGHT, paddingBottom: insets.bottom }}
+          >
+            {children}
+          </View>
+        )}
+      </IsInSheetContext>
+    </BottomSheet>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    ...SHADOWS.sheet,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleBar: { width: 36, height: 5, borderRadius: RADII.pill, backgroundColor: colors.track },
+  content: { paddingHorizontal: SPACING.xl },
+}));
