@@ -1,0 +1,25 @@
+import notoSansJpUrl from '@expo-google-fonts/noto-sans-jp/500Medium/NotoSansJP_500Medium.ttf?url';
+import canvasKitWasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import interRegularUrl from '../../assets/fonts/Inter-Regular.ttf?url';
+import interSemiBoldUrl from '../../assets/fonts/Inter-SemiBold.ttf?url';
+import { createLazyGraphicsService } from '../../src/imageExport/lazyGraphics';
+import type { Graphics, GraphicsService } from '../../src/services/graphics';
+
+/** Runs Skia as WebAssembly. It has no system fonts, so Noto Sans JP stands in for them. */
+export function createGraphicsService(): GraphicsService {
+  return createLazyGraphicsService(async () => {
+    const [{ default: initializeCanvasKit }, { JsiSkApi }] = await Promise.all([
+      import('canvaskit-wasm/bin/full/canvaskit'),
+      import('@shopify/react-native-skia/lib/module/skia/web'),
+    ]);
+    const canvasKit = await initializeCanvasKit({ locateFile: () => canvasKitWasmUrl });
+    const skia: Graphics['skia'] = JsiSkApi(canvasKit);
+    const [interRegular, interSemiBold, notoSansJp] = await Promise.all(
+      [interRegularUrl, interSemiBoldUrl, notoSansJpUrl].map((url) => skia.Data.fromURI(url)),
+    );
+    return {
+      skia,
+      fontFiles: { Inter: [interRegular, interSemiBold], 'Noto Sans JP': [notoSansJp] },
+    };
+  });
+}

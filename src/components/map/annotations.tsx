@@ -1,0 +1,48 @@
+import type { MarkerCluster } from '../../geometry/clustering';
+import type { Marker } from '../../model/marker';
+import type { MapAnnotation } from '../../services/map';
+import { CLUSTER_SIZE } from '../../theme/mapFeatures/cluster';
+import type { PlacedLabel } from '../../theme/mapFeatures/labelLayout';
+import { getPinSize, PIN_ANCHOR } from '../../theme/mapFeatures/pin';
+import { CENTER_ANCHOR } from '../../theme/mapFeatures/screenRect';
+import { ClusterBadge } from './ClusterBadge';
+import { MarkerPin } from './MarkerPin';
+import { ShapeLabel } from './ShapeLabel';
+
+const Z_INDEXES = { label: 1, pin: 2, cluster: 3, selectedPin: 4 };
+
+export function createPinAnnotation(marker: Marker, isSelected: boolean): MapAnnotation {
+  const { id, lat, lng, color, icon } = marker;
+  return {
+    key: ['pin', id, lat, lng, color, icon, isSelected].join(':'),
+    position: { lat, lng },
+    size: getPinSize(isSelected),
+    anchor: PIN_ANCHOR,
+    zIndex: isSelected ? Z_INDEXES.selectedPin : Z_INDEXES.pin,
+    content: <MarkerPin color={color} icon={icon} isSelected={isSelected} />,
+  };
+}
+
+export function createClusterAnnotation(cluster: MarkerCluster<Marker>): MapAnnotation {
+  const { key, position, count } = cluster;
+  return {
+    key: ['cluster', key, position.lat, position.lng, count].join(':'),
+    position,
+    size: CLUSTER_SIZE,
+    anchor: CENTER_ANCHOR,
+    zIndex: Z_INDEXES.cluster,
+    content: <ClusterBadge count={count} />,
+  };
+}
+
+export function createLabelAnnotation(label: PlacedLabel): MapAnnotation {
+  const { shapeId, position, lines, size } = label;
+  return {
+    key: ['label', shapeId, position.lat, position.lng, ...lines.map(({ text }) => text)].join(':'),
+    position,
+    size,
+    anchor: CENTER_ANCHOR,
+    zIndex: Z_INDEXES.label,
+    content: <ShapeLabel lines={lines} size={size} />,
+  };
+}
