@@ -1,0 +1,62 @@
+import { EndType, inflatePaths, JoinType, stripDuplicates } from 'clipper2-ts';
+import { GRID_EXTENT, subtractRegion, type Region } from './clipping';
+import { getPointDistance, interpolatePoint } from './planar';
+import type { Point } from './types';
+
+/** In grid units, of which a 100 m plot has about three to the nanometre. */
+const GAP_HALF_WIDTH = 16;
+const SNAP_DISTANCE = 2 ** 14;
+
+/** Lets a line that ends on the outline cut through it, on whichever side rounding put its end. */
+const END_EXTENSION = GRID_EXTENT / 10_000;
+
+/**
+ * Returns the connected parts into which the open path `line` divides `region`.
+ *
+ * Clipper cannot cut with an open path, so a very narrow gap is subtracted along it. Snapping then
+ * joins the two sides of the gap, and dissolves it wherever it divided nothing.
+ */
+export function splitByLine(region: Region, line: Point[]): Region[] {
+  const distinctPoints = stripDuplicates(line, false);
+  if (distinctPoints.length < 2) return [];
+  const path = extendEnds(distinctPoints);
+  const gap = inflatePaths([path], GAP_HALF_WIDTH, JoinType.Bevel, EndType.Butt);
+  const parts = subtractRegion(region, gap);
+  // A polygon that crosses itself is several parts before any cut.
+  if (parts.length <= subtractRegion(region, []).length) return [];
+  const snapPoint = createSnapper([...region.flat(), ...path]);
+  return parts.flatMap((rings) =>
+    subtractRegion(
+      rings.map((ring) => ring.map(snapPoint)),
+      [],
+    ),
+  );
+}
+
+function extendEnds(line: Point[]): Point[] {
+  const extend = (inner: Point, end: Point) => {
+    const { x, y } = interpolatePoint(inner, end, 1 + END_EXTENSION / getPointDistance(inner, end));
+    return { x: Math.round(x), y: Math.round(y) };
+  };
+  const lastIndex = line.length - 1;
+  return [
+    extend(line[1], line[0]),
+    ...line.slice(1, lastIndex),
+    extend(line[lastIndex - 1], line[lastIndex]),
+  ];
+}
+
+/** Returns a function that maps nearby points to the first one seen, starting with `anchors`. */
+function createSnapper(anchors: Point[]): (point: Point) => Point {
+  const pointsByColumn = new Map<number, Point[]>();
+  function snapPoint(point: Point): Point {
+    const column = Math.floor(point.x / SNAP_DISTANCE);
+    const match = [column - 1, column, column + 1]
+      .flatMap((nearColumn) => pointsByColumn.get(nearColumn) ?? [])
+      .find((other) => getPointDistance(point, other) <= SNAP_DISTANCE);
+    if (!match) pointsByColumn.set(column, [...(pointsByColumn.get(column) ?? []), point]);
+    return match ?? point;
+  }
+  anchors.forEach(snapPoint);
+  return snapPoint;
+}
