@@ -1,3 +1,4 @@
+import notoEmojiUrl from '@expo-google-fonts/noto-emoji/500Medium/NotoEmoji_500Medium.ttf?url';
 import notoSansJpUrl from '@expo-google-fonts/noto-sans-jp/500Medium/NotoSansJP_500Medium.ttf?url';
 import canvasKitWasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import interRegularUrl from '../../assets/fonts/Inter-Regular.ttf?url';
@@ -5,7 +6,7 @@ import interSemiBoldUrl from '../../assets/fonts/Inter-SemiBold.ttf?url';
 import { createLazyGraphicsService } from '../../src/imageExport/lazyGraphics';
 import type { Graphics, GraphicsService } from '../../src/services/graphics';
 
-/** Runs Skia as WebAssembly. It has no system fonts, so Noto Sans JP stands in for them. */
+/** Runs Skia as WebAssembly. It has no system fonts, so two Noto fonts stand in for them. */
 export function createGraphicsService(): GraphicsService {
   return createLazyGraphicsService(async () => {
     const [{ default: initializeCanvasKit }, { JsiSkApi }] = await Promise.all([
@@ -14,12 +15,18 @@ export function createGraphicsService(): GraphicsService {
     ]);
     const canvasKit = await initializeCanvasKit({ locateFile: () => canvasKitWasmUrl });
     const skia: Graphics['skia'] = JsiSkApi(canvasKit);
-    const [interRegular, interSemiBold, notoSansJp] = await Promise.all(
-      [interRegularUrl, interSemiBoldUrl, notoSansJpUrl].map((url) => skia.Data.fromURI(url)),
+    const [interRegular, interSemiBold, notoSansJp, notoEmoji] = await Promise.all(
+      [interRegularUrl, interSemiBoldUrl, notoSansJpUrl, notoEmojiUrl].map((url) =>
+        skia.Data.fromURI(url),
+      ),
     );
     return {
       skia,
-      fontFiles: { Inter: [interRegular, interSemiBold], 'Noto Sans JP': [notoSansJp] },
+      fontFiles: {
+        Inter: [interRegular, interSemiBold],
+        'Noto Sans JP': [notoSansJp],
+        'Noto Emoji': [notoEmoji],
+      },
     };
   });
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createLazyGraphicsService } from '../../src/imageExport/lazyGraphics';
 
-/** Real Skia as WebAssembly. It has no system fonts, so Noto Sans JP stands in for them. */
+/** Real Skia as WebAssembly. It has no system fonts, so two Noto fonts stand in for them. */
 const sharedService = createLazyGraphicsService(async () => {
   const initializeCanvasKit = jest.requireActual('canvaskit-wasm/bin/full/canvaskit');
   const { JsiSkApi } = jest.requireActual('@shopify/react-native-skia/lib/commonjs/skia/web');
@@ -17,6 +17,7 @@ const sharedService = createLazyGraphicsService(async () => {
       'Noto Sans JP': [
         readFont('@expo-google-fonts/noto-sans-jp/500Medium/NotoSansJP_500Medium.ttf'),
       ],
+      'Noto Emoji': [readFont('@expo-google-fonts/noto-emoji/500Medium/NotoEmoji_500Medium.ttf')],
     },
   };
 });

@@ -11,7 +11,7 @@ import { __iconData as heart } from 'lucide-react-native/icons/heart';
 import { __iconData as home } from 'lucide-react-native/icons/house';
 import { __iconData as pin } from 'lucide-react-native/icons/map-pin';
 import { __iconData as mountain } from 'lucide-react-native/icons/mountain';
-import { __iconData as parking } from 'lucide-react-native/icons/square-parking';
+import { __iconData as parking } from 'lucide-react-native/icons/square-letter-p';
 import { __iconData as star } from 'lucide-react-native/icons/star';
 import { __iconData as camp } from 'lucide-react-native/icons/tent';
 import { __iconData as tractor } from 'lucide-react-native/icons/tractor';
