@@ -18,6 +18,11 @@ const ES_MODULE_PACKAGES = [
   'tinyqueue',
 ];
 
+const babelTransform = [
+  'babel-jest',
+  { plugins: [require.resolve('./test/setup/dynamicImportPlugin')] },
+];
+
 const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
@@ -25,7 +30,7 @@ const sharedConfig = {
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['<rootDir>/test/setup/hermes.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '^.+\\.(js|ts|tsx)$': babelTransform, '\\.mjs$': babelTransform },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };
 

@@ -15,6 +15,10 @@ test('APIs that Hermes lacks are undefined', () => {
   expect(apis.filter(Boolean)).toEqual([]);
 });
 
+test('dynamic imports resolve', async () => {
+  expect((await import('../phone')).WINDOW_SIZE.width).toBe(390);
+});
+
 test('a view that fills the screen receives the window size', () => {
   const onLayout = jest.fn();
   render(<View style={{ flex: 1 }} onLayout={onLayout} />);
