@@ -5,6 +5,7 @@ import interRegularUrl from '../../assets/fonts/Inter-Regular.ttf?url';
 import interSemiBoldUrl from '../../assets/fonts/Inter-SemiBold.ttf?url';
 import { createLazyGraphicsService } from '../../src/imageExport/lazyGraphics';
 import type { Graphics, GraphicsService } from '../../src/services/graphics';
+import { getScenario } from '../scenario';
 
 /** Runs Skia as WebAssembly. It has no system fonts, so two Noto fonts stand in for them. */
 export function createGraphicsService(): GraphicsService {
@@ -15,6 +16,7 @@ export function createGraphicsService(): GraphicsService {
     ]);
     const canvasKit = await initializeCanvasKit({ locateFile: () => canvasKitWasmUrl });
     const skia: Graphics['skia'] = JsiSkApi(canvasKit);
+    simulateLowMemory(skia);
     const [interRegular, interSemiBold, notoSansJp, notoEmoji] = await Promise.all(
       [interRegularUrl, interSemiBoldUrl, notoSansJpUrl, notoEmojiUrl].map((url) =>
         skia.Data.fromURI(url),
@@ -29,4 +31,13 @@ export function createGraphicsService(): GraphicsService {
       },
     };
   });
+}
+
+/** In the low-memory scenario, a surface larger than a 2× image fails as it does on a phone. */
+function simulateLowMemory({ Surface }: Graphics['skia']): void {
+  const makeSurface = Surface.Make.bind(Surface);
+  Surface.Make = (width, height) =>
+    getScenario().memory === 'low' && width > 2.5 * innerWidth * devicePixelRatio
+      ? null
+      : makeSurface(width, height);
 }
