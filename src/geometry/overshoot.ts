@@ -5,11 +5,15 @@ import {
   getDistanceToSegment,
   getNearestFraction,
   getPointDistance,
+  interpolatePoint,
 } from './planar';
 import type { LatLng, Point } from './types';
 
 /** In a small loop, only this share of its radius around the start counts as the closing zone. */
 const MAX_ZONE_SHARE = 0.4;
+
+/** A tail that passes closer than this to the start ends at the start itself. */
+const MIN_CLOSING_EDGE_M = 0.01;
 
 /** The number of points sampled to estimate how far the loop extends from its start. */
 const EXTENT_SAMPLE_COUNT = 16;
@@ -75,8 +79,11 @@ function cutAtApproach(tail: Point[], start: Point): Point[] {
     .slice(1)
     .map((end, index) => getDistanceToSegment(start, tail[index], end));
   const index = distances.indexOf(Math.min(...distances));
-  const isNearestAtEnd = getNearestFraction(start, tail[index], tail[index + 1]) === 1;
-  return tail.slice(0, isNearestAtEnd ? index + 2 : index + 1);
+  const keptPoints = tail.slice(0, index + 1);
+  if (distances[index] < MIN_CLOSING_EDGE_M) return keptPoints;
+  const [from, to] = tail.slice(index);
+  const fraction = getNearestFraction(start, from, to);
+  return [...keptPoints, fraction === 1 ? to : interpolatePoint(from, to, fraction)];
 }
 
 /** Follows `path`, and at each crossing inside `zone` continues on the later edge. */

@@ -1,5 +1,7 @@
-import { projectToLocalPlane } from './localPlane';
-import type { LatLng, Point } from './types';
+import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, wrapLongitude } from './earth';
+import type { LatLng } from './types';
+
+const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /**
  * Douglas-Peucker is quadratic on a zig-zag, where each split removes one point. Ranges nested
@@ -7,99 +9,158 @@ import type { LatLng, Point } from './types';
  */
 const MAX_SPLIT_DEPTH = 48;
 
-/** Applies Douglas-Peucker. Keeps both ends and returns the input's point objects. */
-export function simplifyPath(points: readonly LatLng[], toleranceM: number): LatLng[] {
-  return selectPoints(points, rankPoints(points, toleranceM), toleranceM);
+/** Ranges with more points than this are sampled before they are searched in full. */
+const MAX_UNSAMPLED_COUNT = 24;
+
+/** Above this tolerance only the ends of a path are left. */
+const MAX_TOLERANCE_M = 1e9;
+
+/**
+ * Applies Douglas-Peucker: each dropped point is within `toleranceM` of the edge that replaces it.
+ * Keeps both ends and returns the input's point objects.
+ */
+export function simplifyPath(points: LatLng[], toleranceM: number): LatLng[] {
+  return selectPoints(points, unwrapLongitudes(points), toleranceM, Infinity);
 }
 
 interface PointCountOptions {
-  initialToleranceM?: number;
   /** 3 for rings. The first path keeps this many points; another that would not becomes empty. */
   minPointCount?: 2 | 3;
 }
 
 /**
  * Returns `paths` unchanged if they hold at most `maxPointCount` points in all. Otherwise it
- * simplifies them with one tolerance, which it doubles until they fit or only their ends are left.
+ * simplifies them with one tolerance, which it doubles from 1 cm until they fit or only their ends
+ * are left.
  */
 export function simplifyToPointCount(
   paths: LatLng[][],
   maxPointCount: number,
-  { initialToleranceM = 0.01, minPointCount = 2 }: PointCountOptions = {},
+  { minPointCount = 2 }: PointCountOptions = {},
 ): LatLng[][] {
   if (paths.reduce((count, path) => count + path.length, 0) <= maxPointCount) return paths;
-  let toleranceM = Math.max(initialToleranceM, 1e-6);
-  const rankings = paths.map((path) => rankPoints(path, toleranceM));
-  if (minPointCount === 3) retainFarthestPoint(rankings[0]);
+  const unwrappedPaths = paths.map(unwrapLongitudes);
 
-  const countPoints = (deviations: number[]) => {
-    const count = deviations.reduce((sum, deviation) => sum + Number(deviation > toleranceM), 0);
-    return minPointCount === 3 && count < 3 ? 0 : count;
-  };
-  const countAllPoints = () => rankings.reduce((sum, ranking) => sum + countPoints(ranking), 0);
-  while (toleranceM < 1e9 && countAllPoints() > maxPointCount) toleranceM *= 2;
-
-  return paths.map((path, index) =>
-    countPoints(rankings[index]) > 0 ? selectPoints(path, rankings[index], toleranceM) : [],
-  );
-}
-
-function retainFarthestPoint(deviations: number[]): void {
-  let farthestIndex = 1;
-  for (let index = 2; index < deviations.length - 1; index++) {
-    if (deviations[index] > deviations[farthestIndex]) farthestIndex = index;
+  function simplifyPaths(toleranceM: number, pointBudget: number): LatLng[][] | null {
+    const results: LatLng[][] = [];
+    for (const [index, path] of paths.entries()) {
+      let result = selectPoints(path, unwrappedPaths[index], toleranceM, pointBudget + 2);
+      if (minPointCount === 3 && result.length < 3) {
+        result = index === 0 ? reduceToTriangle(path, unwrappedPaths[0]) : [];
+      }
+      pointBudget -= result.length;
+      if (pointBudget < 0) return null;
+      results.push(result);
+    }
+    return results;
   }
-  deviations[farthestIndex] = Infinity;
+
+  for (let toleranceM = 0.01; ; toleranceM *= 2) {
+    const results = simplifyPaths(
+      toleranceM,
+      toleranceM < MAX_TOLERANCE_M ? maxPointCount : Infinity,
+    );
+    if (results) return results;
+  }
 }
 
-function selectPoints(points: readonly LatLng[], deviations: number[], toleranceM: number) {
-  return points.filter((_, index) => deviations[index] > toleranceM);
+function reduceToTriangle(points: LatLng[], unwrapped: LatLng[]): LatLng[] {
+  const last = points.length - 1;
+  return [points[0], points[findSplitIndex(unwrapped, 0, last, 0) ?? 1], points[last]];
 }
 
-/** Returns for each point the tolerance in metres below which it is kept, or 0 below `toleranceM`. */
-function rankPoints(positions: readonly LatLng[], toleranceM: number): number[] {
-  const [points] = projectToLocalPlane([positions]).paths;
-  const deviations = new Array<number>(points.length).fill(0);
-  if (points.length === 0) return deviations;
+/** Returns positions whose longitude does not jump at the antimeridian. */
+function unwrapLongitudes(points: LatLng[]): LatLng[] {
+  let previousLng = points[0]?.lng;
+  for (let index = 1, count = points.length; index < count; index++) {
+    const { lng } = points[index];
+    if (lng - previousLng > 180 || previousLng - lng > 180) {
+      let runningLng = points[0].lng;
+      return points.map((point) => {
+        runningLng += wrapLongitude(point.lng - runningLng);
+        return { lat: point.lat, lng: runningLng };
+      });
+    }
+    previousLng = lng;
+  }
+  return points;
+}
 
-  function splitRange(first: number, last: number, parentDeviation: number, depth: number): void {
-    const { index, distance } = findFarthestPoint(points, first, last);
-    if (distance <= toleranceM) return;
+/** Gives up early, with more than `maxCount` points, when that many are not enough. */
+function selectPoints(
+  points: LatLng[],
+  unwrapped: LatLng[],
+  toleranceM: number,
+  maxCount: number,
+): LatLng[] {
+  if (points.length < 3) return points;
+  const result = [points[0]];
+
+  function appendRange(first: number, last: number, depth: number): void {
+    if (result.length > maxCount) return;
+    const index = last - first > 1 ? findSplitIndex(unwrapped, first, last, toleranceM) : null;
+    if (index === null) {
+      result.push(points[last]);
+      return;
+    }
     const splitIndex = depth < MAX_SPLIT_DEPTH ? index : (first + last) >> 1;
-    const deviation = distance < parentDeviation ? distance : parentDeviation;
-    deviations[splitIndex] = deviation;
-    if (splitIndex - first > 1) splitRange(first, splitIndex, deviation, depth + 1);
-    if (last - splitIndex > 1) splitRange(splitIndex, last, deviation, depth + 1);
+    appendRange(first, splitIndex, depth + 1);
+    appendRange(splitIndex, last, depth + 1);
   }
 
-  deviations[0] = deviations[points.length - 1] = Infinity;
-  splitRange(0, points.length - 1, Infinity, 0);
-  return deviations;
+  appendRange(0, points.length - 1, 0);
+  return result;
 }
 
-/** Finds the point between `first` and `last` that is farthest from the segment that joins them. */
-function findFarthestPoint(points: Point[], first: number, last: number) {
-  const { x: startX, y: startY } = points[first];
-  const dx = points[last].x - startX;
-  const dy = points[last].y - startY;
+/** Returns where to split a range, or null when one edge can replace it within `toleranceM`. */
+function findSplitIndex(
+  points: LatLng[],
+  first: number,
+  last: number,
+  toleranceM: number,
+): number | null {
+  const start = points[first];
+  const end = points[last];
+  const { lat: startLat, lng: startLng } = start;
+
+  // Distances are in degrees of latitude, on an equirectangular map that is true to scale at `start`.
+  const lngScale = Math.cos(startLat * RADIANS_PER_DEGREE);
+  const lngSpan = end.lng - startLng;
+  const dx = lngSpan * lngScale;
+  const dy = end.lat - startLat;
   const length = Math.sqrt(dx * dx + dy * dy);
   const unitX = length > 0 ? dx / length : 1;
   const unitY = length > 0 ? dy / length : 0;
-  let farthestIndex = first;
-  let maxSquaredDistance = 0;
-  for (let index = first + 1; index < last; index++) {
-    const point = points[index];
-    const x = point.x - startX;
-    const y = point.y - startY;
-    const across = x * unitY - y * unitX;
-    const along = x * unitX + y * unitY;
-    let squaredDistance = across * across;
-    if (along < 0) squaredDistance += along * along;
-    else if (along > length) squaredDistance += (along - length) * (along - length);
-    if (squaredDistance > maxSquaredDistance) {
-      maxSquaredDistance = squaredDistance;
-      farthestIndex = index;
+
+  // On that map, the great circle is at most `bulge` away from the straight line.
+  const bulge = (length * (lngSpan < 0 ? -lngSpan : lngSpan) * RADIANS_PER_DEGREE) / 4;
+  const tolerance = toleranceM / METERS_PER_DEGREE - bulge;
+  let maxSquaredDistance = tolerance > 0 ? tolerance * tolerance : bulge * bulge;
+  let farthestIndex: number | null = null;
+
+  // A sample beyond the tolerance proves that the range must be split, so the second pass searches
+  // only around the farthest sample. Without one, it searches the whole range.
+  let step = last - first > MAX_UNSAMPLED_COUNT ? Math.sqrt((last - first) / 2) | 0 : 1;
+  let from = first + step;
+  let to = last;
+  for (;;) {
+    for (let index = from; index < to; index += step) {
+      const point = points[index];
+      const x = (point.lng - startLng) * lngScale;
+      const y = point.lat - startLat;
+      const across = x * unitY - y * unitX;
+      const along = x * unitX + y * unitY;
+      let squaredDistance = across * across;
+      if (along < 0) squaredDistance += along * along;
+      else if (along > length) squaredDistance += (along - length) * (along - length);
+      if (squaredDistance > maxSquaredDistance) {
+        maxSquaredDistance = squaredDistance;
+        farthestIndex = index;
+      }
     }
+    if (step === 1) return farthestIndex ?? (tolerance <= 0 ? (first + last) >> 1 : null);
+    from = farthestIndex === null ? first + 1 : farthestIndex - step + 1;
+    to = farthestIndex === null ? last : Math.min(last, farthestIndex + step);
+    step = 1;
   }
-  return { index: farthestIndex, distance: Math.sqrt(maxSquaredDistance) };
 }

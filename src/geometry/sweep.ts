@@ -1,21 +1,15 @@
+import { createChains, isBefore, type Chain, type Reversal } from './monotoneChains';
 import { findSegmentIntersection, getOrientation } from './planar';
 import type { Point } from './types';
 
-/** Consecutive edges of a ring whose points are in sweep order: by x, then by y. */
-interface Chain {
-  points: Point[];
-  /** Index of the end of the edge last compared with the chain above, the one below, a vertex. */
-  aboveCursor: number;
-  belowCursor: number;
-  searchCursor: number;
-}
-
-/** A vertex at which a ring reverses its direction, so that two chains start or end. */
-interface SweepEvent {
-  point: Point;
-  isStart: boolean;
-  incoming: Chain;
-  outgoing: Chain;
+interface Sweep {
+  chains: Chain[];
+  /**
+   * Indices of the chains under the sweep line, from bottom to top. A typed array, because Hermes
+   * shifts its elements far faster than those of a plain one.
+   */
+  activeIndices: Uint32Array;
+  activeCount: number;
 }
 
 /**
@@ -26,99 +20,60 @@ interface SweepEvent {
  * neighbours. The cost does not depend on how the edges' bounding boxes overlap.
  */
 export function findRingIntersection(rings: readonly (readonly Point[])[]): Point | null {
-  const events = rings.flatMap(createEvents);
-  events.sort(
-    (a, b) =>
-      a.point.x - b.point.x || a.point.y - b.point.y || Number(b.isStart) - Number(a.isStart),
-  );
-
-  // The chains under the sweep line, from bottom to top.
-  const activeChains: Chain[] = [];
-  for (let index = 0; index < events.length; index++) {
-    const event = events[index];
-    // The ring or rings visit this vertex twice.
-    if (index > 0 && !isBefore(events[index - 1].point, event.point)) return event.point;
-    const intersection = event.isStart
-      ? insertChains(activeChains, event)
-      : removeChains(activeChains, event);
+  const { chains, reversals } = createChains(rings);
+  const sweep = { chains, activeIndices: new Uint32Array(chains.length), activeCount: 0 };
+  for (let index = 0; index < reversals.length; index++) {
+    const reversal = reversals[index];
+    // The rings visit this vertex twice.
+    if (index > 0 && !isBefore(reversals[index - 1], reversal)) return reversal;
+    const intersection = (reversal.isStart ? insertChains : removeChains)(sweep, reversal);
     if (intersection) return intersection;
   }
   return null;
 }
 
-function isBefore(a: Point, b: Point): boolean {
-  return a.x < b.x || (a.x === b.x && a.y < b.y);
-}
-
-function createEvents(ring: readonly Point[]): SweepEvent[] {
-  let firstIndex = 0;
-  for (let index = 1; index < ring.length; index++) {
-    if (isBefore(ring[index], ring[firstIndex])) firstIndex = index;
-  }
-
-  // Starting at the first point in sweep order, runs alternate between forward and backward.
-  let previous = ring[firstIndex];
-  let run = [previous];
-  let isForward = true;
-  const runs = [run];
-  for (let offset = 1; offset <= ring.length; offset++) {
-    const point = ring[(firstIndex + offset) % ring.length];
-    if (point.x === previous.x && point.y === previous.y) continue;
-    if (isBefore(previous, point) !== isForward) {
-      isForward = !isForward;
-      run = [previous];
-      runs.push(run);
-    }
-    run.push(point);
-    previous = point;
-  }
-  if (runs.length < 2) return [];
-
-  const chains = runs.map((points, index) => ({
-    points: index % 2 === 0 ? points : points.reverse(),
-    aboveCursor: 1,
-    belowCursor: 1,
-    searchCursor: 1,
-  }));
-  return chains.map((outgoing, index) => {
-    const isStart = index % 2 === 0;
-    const point = outgoing.points[isStart ? 0 : outgoing.points.length - 1];
-    return { point, isStart, incoming: chains[(index || chains.length) - 1], outgoing };
-  });
-}
-
-function insertChains(activeChains: Chain[], event: SweepEvent): Point | null {
-  const { point, incoming, outgoing } = event;
-  const orientation = getOrientation(point, incoming.points[1], outgoing.points[1]);
+function insertChains(sweep: Sweep, reversal: Reversal): Point | null {
+  const { chains, activeIndices } = sweep;
+  const { incoming, outgoing } = reversal;
+  const side = getOrientation(reversal, chains[incoming].points[1], chains[outgoing].points[1]);
   // The ring doubles back along its own edge.
-  if (orientation === 0) return point;
-  const index = countChainsBelow(activeChains, point);
-  const intersection = compareChains(activeChains[index - 1], activeChains[index], point);
-  if (orientation > 0) activeChains.splice(index, 0, incoming, outgoing);
-  else activeChains.splice(index, 0, outgoing, incoming);
+  if (side === 0) return reversal;
+  const rank = countChainsBelow(sweep, reversal);
+  const intersection = compareNeighbors(sweep, rank, reversal);
+  activeIndices.copyWithin(rank + 2, rank, sweep.activeCount);
+  activeIndices[rank] = side > 0 ? incoming : outgoing;
+  activeIndices[rank + 1] = side > 0 ? outgoing : incoming;
+  sweep.activeCount += 2;
   return intersection;
 }
 
-function removeChains(activeChains: Chain[], event: SweepEvent): Point | null {
-  const { point, incoming, outgoing } = event;
-  return removeChain(activeChains, incoming, point) ?? removeChain(activeChains, outgoing, point);
+function removeChains(sweep: Sweep, reversal: Reversal): Point | null {
+  const { activeIndices } = sweep;
+  const incomingRank = activeIndices.indexOf(reversal.incoming);
+  const rank =
+    activeIndices[incomingRank - 1] === reversal.outgoing ? incomingRank - 1 : incomingRank;
+  const isPairAdjacent =
+    rank < incomingRank ||
+    (rank + 1 < sweep.activeCount && activeIndices[rank + 1] === reversal.outgoing);
+  // Chains that meet are neighbours unless some have crossed, which any pair may have done.
+  const firstRank = isPairAdjacent ? rank : 1;
+  const lastRank = isPairAdjacent ? rank + 2 : sweep.activeCount - 1;
+  for (let upperRank = firstRank; upperRank <= lastRank; upperRank++) {
+    const intersection = compareNeighbors(sweep, upperRank, reversal);
+    if (intersection) return intersection;
+  }
+  if (!isPairAdjacent) return reversal;
+  activeIndices.copyWithin(rank, rank + 2, sweep.activeCount);
+  sweep.activeCount -= 2;
+  return null;
 }
 
-function removeChain(activeChains: Chain[], chain: Chain, sweepPoint: Point): Point | null {
-  const index = activeChains.indexOf(chain);
-  activeChains.splice(index, 1);
-  return (
-    compareChains(activeChains[index - 1], chain, sweepPoint) ??
-    compareChains(chain, activeChains[index], sweepPoint)
-  );
-}
-
-function countChainsBelow(activeChains: Chain[], point: Point): number {
+function countChainsBelow({ chains, activeIndices, activeCount }: Sweep, point: Point): number {
   let low = 0;
-  let high = activeChains.length;
+  let high = activeCount;
   while (low < high) {
     const middle = (low + high) >> 1;
-    const chain = activeChains[middle];
+    const chain = chains[activeIndices[middle]];
     const { points } = chain;
     while (isBefore(points[chain.searchCursor], point)) chain.searchCursor++;
     const side = getOrientation(points[chain.searchCursor - 1], points[chain.searchCursor], point);
@@ -128,13 +83,11 @@ function countChainsBelow(activeChains: Chain[], point: Point): number {
   return low;
 }
 
-/** Tests the edges of two neighbouring chains from their cursors up to `sweepPoint`. */
-function compareChains(
-  lower: Chain | undefined,
-  upper: Chain | undefined,
-  sweepPoint: Point,
-): Point | null {
-  if (!lower || !upper) return null;
+/** Tests the chain at `upperRank` against the one below, from their cursors up to `sweepPoint`. */
+function compareNeighbors(sweep: Sweep, upperRank: number, sweepPoint: Point): Point | null {
+  if (upperRank === 0 || upperRank === sweep.activeCount) return null;
+  const lower = sweep.chains[sweep.activeIndices[upperRank - 1]];
+  const upper = sweep.chains[sweep.activeIndices[upperRank]];
   let lowerStart = lower.points[lower.aboveCursor - 1];
   let lowerEnd = lower.points[lower.aboveCursor];
   let upperStart = upper.points[upper.belowCursor - 1];
