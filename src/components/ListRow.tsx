@@ -16,10 +16,20 @@ interface ListRowProps {
   icon?: LucideIcon;
   /** Replaces the chevron that a row with `onPress` shows. */
   trailing?: ReactNode;
+  /** For a row that shows and hides content below it. */
+  isExpanded?: boolean;
   onPress?(): void;
 }
 
-export function ListRow({ title, subtitle, value, icon, trailing, onPress }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  trailing,
+  isExpanded,
+  onPress,
+}: ListRowProps) {
   const { colors } = useTheme();
   const styles = useStyles();
 
@@ -57,6 +67,7 @@ export function ListRow({ title, subtitle, value, icon, trailing, onPress }: Lis
   return (
     <Touchable
       accessibilityLabel={[title, value, subtitle].filter(Boolean).join(', ')}
+      aria-expanded={isExpanded}
       onPress={() => onPress()}
       style={styles.row}
       pressedStyle={styles.pressed}
