@@ -1,5 +1,4 @@
 import { buildScene } from '../editor/scene';
-import type { Size } from '../geometry/types';
 import { createLabelLayout } from '../theme/mapFeatures/labelLayout';
 import {
   computeMapScale,
@@ -7,21 +6,16 @@ import {
   formatMapScale,
 } from '../theme/mapFeatures/scaleBar';
 import { LIGHT_COLORS } from '../theme/tokens';
+import { ATTRIBUTION_HEIGHT, drawOnBaseMap } from './baseMap';
 import { drawLabels, drawMarkers, drawShape, projectVisibleShapes } from './features';
 import type { ImageRequest } from './imageRequest';
 import { drawLegend, getLegendRect, getMaxLegendRowCount } from './legend';
 import { createLegendContent } from './legendContent';
 import { drawDrawing } from './paths';
-import { withDisposable, type Painter } from './skiaObjects';
-
-/** The map provider's logo and copyright text lie in a strip of this height at the bottom. */
-export const ATTRIBUTION_HEIGHT = 32;
+import type { Painter } from './skiaObjects';
 
 const MARGIN = 14;
 const GAP = 8;
-
-/** Catmull-Rom, which copies the pixels unchanged at 1×. */
-const CUBIC_FILTER = { b: 0, c: 0.5 };
 
 export function composeImage(painter: Painter, request: ImageRequest): void {
   const { features, viewport, baseMap, legendTitle, units, formatter } = request;
@@ -43,16 +37,20 @@ export function composeImage(painter: Painter, request: ImageRequest): void {
           getMaxLegendRowCount(overlayArea),
           request,
         );
-  const legendRect = legend && getLegendRect(legend, overlayArea);
+  const legendRect = legend && getLegendRect(painter, legend, overlayArea);
+
+  function drawFeatures() {
+    visibleShapes.forEach((projectedShape) => drawShape(painter, projectedShape));
+    drawLabels(painter, createLabelLayout(formatter, units)(scene, viewport), viewport, legendRect);
+    drawMarkers(painter, scene, viewport);
+  }
 
   painter.canvas.clear(painter.skia.Color(LIGHT_COLORS.background));
   if (baseMap) {
-    drawBaseMap(painter, baseMap.pngBase64, viewport.frame);
+    drawOnBaseMap(painter, baseMap.pngBase64, viewport.frame, drawFeatures);
+  } else {
+    drawFeatures();
   }
-
-  visibleShapes.forEach((projectedShape) => drawShape(painter, projectedShape));
-  drawLabels(painter, createLabelLayout(formatter, units)(scene, viewport), viewport, legendRect);
-  drawMarkers(painter, scene, viewport);
 
   const scale = computeMapScale(viewport, units.lengthUnit);
   const scaleText = formatMapScale(scale, formatter);
@@ -63,18 +61,4 @@ export function composeImage(painter: Painter, request: ImageRequest): void {
   if (legend && legendRect) {
     drawLegend(painter, legend, legendRect);
   }
-}
-
-function drawBaseMap({ skia, canvas }: Painter, pngBase64: string, frame: Size): void {
-  withDisposable(skia.Data.fromBase64(pngBase64), 'Data.fromBase64', (data) =>
-    withDisposable(skia.Image.MakeImageFromEncoded(data), 'Image.MakeImageFromEncoded', (image) =>
-      canvas.drawImageRectCubic(
-        image,
-        { x: 0, y: 0, width: image.width(), height: image.height() },
-        { x: 0, y: 0, width: frame.width, height: frame.height },
-        CUBIC_FILTER.b,
-        CUBIC_FILTER.c,
-      ),
-    ),
-  );
 }

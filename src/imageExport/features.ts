@@ -18,6 +18,7 @@ import {
 } from '../theme/mapFeatures/screenRect';
 import { getShapePaint } from '../theme/mapFeatures/shapePaint';
 import { createRoundedRectPath } from '../theme/mapFeatures/svgPath';
+import { ATTRIBUTION_HEIGHT } from './baseMap';
 import { drawContours, drawDrawing, drawSvgPath } from './paths';
 import type { Painter } from './skiaObjects';
 import { drawText, measureTextWidth } from './text';
@@ -64,15 +65,14 @@ export function drawLabels(
   viewport: Viewport,
   legendRect: ScreenRect | null,
 ): void {
+  const frameRect = getFrameRect(viewport);
+  const area = { ...frameRect, height: frameRect.height - ATTRIBUTION_HEIGHT };
   for (const label of labels) {
     const center = projectToScreen(viewport, label.position);
     const textWidth = measureLabelText(painter, label);
     const width = textWidth + 2 * LABEL_STYLE.paddingHorizontal;
     const rect = createAnchoredRect(center, { width, height: label.size.height });
-    if (
-      isRectInside(rect, getFrameRect(viewport)) &&
-      !(legendRect && doRectsOverlap(rect, legendRect))
-    ) {
+    if (isRectInside(rect, area) && !(legendRect && doRectsOverlap(rect, legendRect))) {
       drawLabel(painter, label, rect);
     }
   }

@@ -35,14 +35,20 @@ export function getMaxLegendRowCount(area: ScreenRect): number {
   return Math.max(MIN_ROW_LIMIT, Math.floor((area.height * MAX_LIST_HEIGHT_FRACTION) / ROW_HEIGHT));
 }
 
-/** Places the legend in the bottom left corner of `area`. */
-export function getLegendRect({ shapeRows, sumRows }: LegendContent, area: ScreenRect): ScreenRect {
+/** Places the legend in the bottom left corner of `area`. Without rows it hugs its title. */
+export function getLegendRect(
+  painter: Painter,
+  legend: LegendContent,
+  area: ScreenRect,
+): ScreenRect {
+  const { title, shapeRows, sumRows } = legend;
   const height =
     2 * PADDING.y +
     TITLE_HEIGHT +
     (shapeRows.length + sumRows.length) * ROW_HEIGHT +
     (sumRows.length > 0 ? DIVIDER_HEIGHT : 0);
-  const width = Math.min(area.width, MAX_WIDTH);
+  const titleWidth = Math.ceil(measureTextWidth(painter, { text: title, font: TITLE_FONT })) + 1;
+  const width = Math.min(area.width, shapeRows.length > 0 ? MAX_WIDTH : titleWidth + 2 * PADDING.x);
   return { x: area.x, y: area.y + area.height - height, width, height };
 }
 

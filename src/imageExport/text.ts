@@ -70,7 +70,10 @@ function withParagraph<Result>(
 function getParagraphBuilder({ skia, fontProvider }: Graphics): SkParagraphBuilder {
   let builder = paragraphBuilders.get(fontProvider);
   if (!builder) {
-    builder = skia.ParagraphBuilder.Make({ maxLines: 1, ellipsis: '…' }, fontProvider);
+    builder = skia.ParagraphBuilder.Make(
+      { maxLines: 1, ellipsis: '…', disableHinting: true },
+      fontProvider,
+    );
     paragraphBuilders.set(fontProvider, builder);
   }
   return builder;

@@ -82,6 +82,12 @@ it('lets no two labels overlap', () => {
   expect(rects.filter((a) => rects.some((b) => a !== b && doRectsOverlap(a, b)))).toEqual([]);
 });
 
+it('prefers the label of a polygon to that of a line on top of it', () => {
+  const polygon = buildRectangle(150, 20, 100, 60);
+
+  expect(layOut([polygon, buildLine(400)]).map(({ shapeId }) => shapeId)).toEqual([polygon.id]);
+});
+
 it('moves a label out from under a pin', () => {
   const [label] = layOut([buildRectangle(0, 0, 200, 200)], [buildMarker(unproject([100, 100]))]);
 

@@ -4,7 +4,7 @@ import type { LatLng } from '../../geometry/types';
 import { projectToScreen, type Viewport } from '../../geometry/viewport';
 import type { Formatter } from '../../i18n/formatter';
 import { getShapeQuantity, type DefaultUnits } from '../../model/quantity';
-import type { Shape } from '../../model/shape';
+import type { Shape, ShapeKind } from '../../model/shape';
 import { CLUSTER_SIZE } from './cluster';
 import { createLabelContent, type LabelContent } from './label';
 import {
@@ -47,8 +47,8 @@ interface FittedLabel {
 }
 
 /**
- * Returns a function that labels a scene's shapes. Where labels collide, the topmost shape wins.
- * It fits a label only once for each shape object and zoom.
+ * Returns a function that labels a scene's shapes. It fits a label only once for each shape
+ * object and zoom.
  */
 export function createLabelLayout(formatter: Formatter, units: DefaultUnits) {
   const cache = new WeakMap<Shape, { worldSize: number; fittedLabel: FittedLabel | null }>();
@@ -85,7 +85,7 @@ export function createLabelLayout(formatter: Formatter, units: DefaultUnits) {
     const labelRects: ScreenRect[] = [];
     const labels: PlacedLabel[] = [];
     let candidateCount = 0;
-    for (const shape of [...scene.shapes].reverse()) {
+    for (const shape of sortByPriority(scene.shapes)) {
       const fittedLabel = getFittedLabel(shape, viewport);
       if (!fittedLabel) {
         continue;
@@ -106,6 +106,12 @@ export function createLabelLayout(formatter: Formatter, units: DefaultUnits) {
     }
     return labels;
   };
+}
+
+/** Where labels collide, a polygon wins over a polyline, and then the topmost shape wins. */
+function sortByPriority(shapes: Shape[]): Shape[] {
+  const filterByKind = (kind: ShapeKind) => shapes.filter((shape) => shape.kind === kind).reverse();
+  return filterByKind('polygon').concat(filterByKind('polyline'));
 }
 
 function getMarkerRects({ markers, clusters }: Scene, viewport: Viewport): ScreenRect[] {
