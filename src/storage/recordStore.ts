@@ -38,8 +38,6 @@ export async function writeEntries(
   store: RecordStore,
   entries: Record<string, string>,
 ): Promise<void> {
-  // A leftover tombstone could otherwise hide a record that is written now.
-  await removeGarbage(store);
   if (store.versionState === 'missing') {
     await store.storage.setMany({ ...entries, [FORMAT_VERSION_KEY]: String(FORMAT_VERSION) });
     store.versionState = 'stored';

@@ -1,5 +1,7 @@
 import type { LatLng } from '../geometry/types';
+import { PALETTE } from '../model/palette';
 
+const PALETTE_COLORS = new Set<string>(Object.values(PALETTE));
 const COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 const ID_PATTERN = /^[\w-]{1,64}$/;
 
@@ -23,7 +25,8 @@ export function isNonNegativeNumber(value: unknown): value is number {
 }
 
 export function isColor(value: unknown): value is string {
-  return typeof value === 'string' && COLOR_PATTERN.test(value);
+  // On Hermes the pattern alone takes half the time of validating a marker.
+  return typeof value === 'string' && (PALETTE_COLORS.has(value) || COLOR_PATTERN.test(value));
 }
 
 /** Whether `value` is an identifier that can be part of a storage key. */

@@ -9,7 +9,7 @@ import { createFolderChange, createProjectChange } from '../storage/libraryRecor
 import { ProjectContent } from '../storage/projectContent';
 import type { Library } from './library';
 
-export interface NewProject {
+interface NewProject {
   project: Project;
   shapes: readonly Shape[];
   markers: readonly Marker[];

@@ -16,8 +16,6 @@ interface OpenProject {
   handleCount: number;
 }
 
-export type DocumentRegistry = ReturnType<typeof createDocumentRegistry>;
-
 /** Keeps at most one open document per project, because each one allocates record numbers. */
 export function createDocumentRegistry(database: Database, library: Library) {
   const openProjects = new Map<string, OpenProject>();

@@ -5,7 +5,7 @@ const MAX_VALUE_BYTE_COUNT = 2 * 1024 * 1024;
 /** Below SQLite's limit on bound variables. */
 const MAX_KEY_COUNT = 998;
 
-export interface StorageCall {
+interface StorageCall {
   method: keyof KeyValueStorage;
   keys: string[];
   /** UTF-8 size of the keys and values of a `setMany`, otherwise 0. */
