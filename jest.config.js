@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'htmlparser2',
   'lucide[^/]*',
   'nanoid',
+  'plist',
   'polylabel',
   'standard-navigation',
   'tinyqueue',

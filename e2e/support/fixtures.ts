@@ -1,29 +1,15 @@
 import { test as base, expect } from '@playwright/test';
-import { createInstance } from 'i18next';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { PROJECT_DIRECTORY } from './sharedConfig';
+import { createI18n } from '../../src/i18n/createI18n';
+import type { Language } from '../../src/model/settings';
 
 type Translate = (key: string, values?: Record<string, unknown>) => string;
 
 /** Returns a function that looks up the UI text of `language`, and throws on an unknown key. */
-export function createTranslator(language: string): Translate {
-  const directory = path.join(PROJECT_DIRECTORY, 'src/i18n/locales', language);
-  const sections = readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => [
-      path.parse(fileName).name,
-      JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
-    ]);
-  const i18n = createInstance();
-  i18n.init({
-    lng: language,
-    resources: { [language]: { translation: Object.fromEntries(sections) } },
-    interpolation: { escapeValue: false },
-    parseMissingKeyHandler(key) {
-      throw new Error(`Unknown translation key ${key} for language ${language}.`);
-    },
-  });
+export function createTranslator(language: Language): Translate {
+  const i18n = createI18n(language);
+  i18n.options.parseMissingKeyHandler = (key) => {
+    throw new Error(`Unknown translation key ${key}.`);
+  };
   return i18n.t as Translate;
 }
 
@@ -43,6 +29,6 @@ export const test = base.extend<{ t: Translate }>({
     expect(problems).toEqual([]);
   },
   async t({ locale }, runTest) {
-    await runTest(createTranslator(new Intl.Locale(locale!).language));
+    await runTest(createTranslator(locale!.split('-')[0] as Language));
   },
 });

@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { test, type Frame, type Page } from '@playwright/test';
 import path from 'node:path';
 import type { MapState, PreviewControls } from '../../dev/controls';
 import type { Scenario } from '../../dev/scenario';
@@ -25,7 +25,7 @@ export async function emitFix(
 }
 
 /** Waits until the top map is at rest with its tiles drawn, and returns what it shows. */
-export async function waitForMap(page: Page): Promise<MapState> {
+export async function waitForMap(page: Page | Frame): Promise<MapState> {
   await page.waitForFunction(() => window.preview.getMapState()?.isSettled);
   return page.evaluate(() => window.preview.getMapState()!);
 }

@@ -32,7 +32,7 @@ export const LAUNCH_OPTIONS = {
   ],
 };
 
-const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel warn';
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
 
 export const SHARED_CONFIG = {
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results', String(PREVIEW_PORT)),

@@ -8,8 +8,8 @@ import { installSystemEvents } from '../systemEvents';
 import './layout';
 
 jest.mock('react-native-safe-area-context', () => {
-  const { createElement } = require('react');
-  const { SAFE_AREA_INSETS, WINDOW_SIZE } = require('../phone');
+  const { createElement } = jest.requireActual('react');
+  const { SAFE_AREA_INSETS, WINDOW_SIZE } = jest.requireActual('../phone');
   const library = jest.requireActual('react-native-safe-area-context');
   const metrics = { insets: SAFE_AREA_INSETS, frame: { x: 0, y: 0, ...WINDOW_SIZE } };
   return {
