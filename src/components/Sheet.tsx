@@ -3,13 +3,13 @@ import BottomSheet, {
   useBottomSheetTimingConfigs,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/theme';
 import { MOTION_DURATION_MS, RADII, SHADOWS, SIZES, SPACING } from '../theme/tokens';
 import { IsInSheetContext } from './TextInput';
+import { useAndroidBack } from './useAndroidBack';
 
 interface SheetProps {
   /** A swipe down or Android Back. The owner then unmounts the sheet. */
@@ -39,15 +39,7 @@ export function Sheet({ onClose, onHeightChange, height, children }: SheetProps)
   useEffect(() => reportHeight(sheetHeight), [sheetHeight]);
   useEffect(() => () => reportHeight(0), []);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useAndroidBack(onClose);
 
   return (
     <BottomSheet

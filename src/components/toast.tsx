@@ -29,6 +29,10 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where a screen reader would still find it.
   message: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
@@ -60,7 +64,7 @@ function ToastMessage({ message, action }: ToastContent) {
         <Touchable
           accessibilityLabel={action.label}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
           style={styles.action}

@@ -4,17 +4,22 @@ import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
+import { EditorScreen } from '../screens/editor/EditorScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { FolderScreen } from '../screens/folder/FolderScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useTheme } from '../theme/theme';
 import type { RouteParams } from './routes';
+import { useIncomingFiles } from './useIncomingFiles';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function AppNavigator() {
   const { colors, isDark } = useTheme();
-  const isMotionReduced = useReducedMotion();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -22,15 +27,30 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      >
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Folder" component={FolderScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-      </Stack.Navigator>
+      <ScreenStack />
     </NavigationContainer>
+  );
+}
+
+function ScreenStack() {
+  const isMotionReduced = useReducedMotion();
+  useIncomingFiles();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+    >
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Folder" component={FolderScreen} />
+      {/* Swipe-back covers the whole screen from iOS 26 and would take over a stroke. */}
+      <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+    </Stack.Navigator>
   );
 }
