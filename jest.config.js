@@ -19,10 +19,7 @@ const ES_MODULE_PACKAGES = [
   'tinyqueue',
 ];
 
-const babelTransform = [
-  'babel-jest',
-  { plugins: [require.resolve('./test/setup/dynamicImportPlugin')] },
-];
+const babelTransform = ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }];
 
 const sharedConfig = {
   preset: '@react-native/jest-preset',
