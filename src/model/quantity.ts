@@ -1,6 +1,6 @@
 import type { Settings } from './settings';
-import type { ShapeContent, ShapeMeasurement } from './shape';
-import type { Unit } from './units';
+import type { ShapeContent, ShapeKind, ShapeMeasurement } from './shape';
+import { AREA_UNITS, LENGTH_UNITS, type Unit } from './units';
 
 /** A value in m² or m, and the unit in which to show it. */
 export interface Quantity {
@@ -18,4 +18,8 @@ export function getShapeQuantity(
   return areaM2 === null
     ? { baseValue: lengthM, unit: displayUnit ?? lengthUnit }
     : { baseValue: areaM2, unit: displayUnit ?? areaUnit };
+}
+
+export function getUnitsOfKind(kind: ShapeKind): readonly Unit[] {
+  return kind === 'polygon' ? AREA_UNITS : LENGTH_UNITS;
 }

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { INPUT_METHODS } from '../../../model/draft';
+import { useEditorState } from '../../../stores/editor/editorContext';
+import { getDrawingKind } from '../../../stores/editor/editorState';
+import { RADII, SHADOWS } from '../../../theme/tokens';
+import {
+  ACTION_ROW_HEIGHT,
+  getBottomMargin,
+  MAP_MARGIN,
+  MAX_CONTROLS_WIDTH,
+  ROW_GAP,
+} from '../layout';
+import { DraftActions, WalkButton } from './DraftActions';
+import { HistoryControls } from './HistoryControls';
+import { InputMethodControl } from './InputMethodControl';
+import { ModeToolbar } from './ModeToolbar';
+
+/** The toolbar and the rows above it. `getDockHeight` must agree with this layout. */
+export function Dock() {
+  const insets = useSafeAreaInsets();
+  const draft = useEditorState((state) => state.draft);
+  const isDrawingMode = useEditorState((state) => getDrawingKind(state) !== null);
+  const isWalking = useEditorState(
+    (state) =>
+      state.walkStatus === 'recording' || (isDrawingMode && state.inputMethod === 'gpsTrack'),
+  );
+  return (
+    <View style={[styles.frame, { bottom: getBottomMargin(insets) }]}>
+      <View style={styles.stack}>
+        <View style={styles.actionRow}>
+          {draft ? (
+            <DraftActions draft={draft} isWalking={isWalking} />
+          ) : (
+            <>
+              <HistoryControls />
+              {isWalking && <WalkButton />}
+            </>
+          )}
+        </View>
+        {isDrawingMode && (
+          <View style={styles.inputMethods}>
+            <InputMethodControl methods={INPUT_METHODS} />
+          </View>
+        )}
+        <ModeToolbar />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: MAP_MARGIN,
+    right: MAP_MARGIN,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  stack: { width: '100%', maxWidth: MAX_CONTROLS_WIDTH, gap: ROW_GAP, pointerEvents: 'box-none' },
+  actionRow: {
+    minHeight: ACTION_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: ROW_GAP,
+    pointerEvents: 'box-none',
+  },
+  inputMethods: { borderRadius: RADII.input, ...SHADOWS.floating },
+});

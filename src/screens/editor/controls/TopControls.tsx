@@ -1,0 +1,71 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../../components/Banner';
+import { UnsavedChangesBanner } from '../../../components/UnsavedChangesBanner';
+import { useIsOffline } from '../../../services/useIsOffline';
+import { useEditor, useEditorState } from '../../../stores/editor/editorContext';
+import { MAP_MARGIN, MAX_CONTROLS_WIDTH, ROW_GAP } from '../layout';
+import { ToolStatus } from '../tools/ToolStatus';
+import { MeasurementChip } from './MeasurementChip';
+import { ModeHint } from './ModeHint';
+import { TitleBar } from './TitleBar';
+import { VertexActions } from './VertexActions';
+import { WalkStatus } from './WalkStatus';
+
+interface TopControlsProps {
+  name: string;
+  haveTilesFailed: boolean;
+}
+
+/** The title bar and the messages below it. Those without a control let touches through. */
+export function TopControls({ name, haveTilesFailed }: TopControlsProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { document } = useEditor();
+  const isOffline = useIsOffline();
+  const tool = useEditorState((state) => state.tool);
+  const hasCrossing = useEditorState((state) => state.draftCrossing !== null && !state.sheet);
+  return (
+    <View style={[styles.frame, { top: insets.top + ROW_GAP }]}>
+      <View style={styles.stack}>
+        {!tool && <TitleBar name={name} />}
+        <UnsavedChangesBanner />
+        {document.unreadableRecordCount > 0 && <Notice message={t('editor.damagedRecords')} />}
+        {(isOffline || haveTilesFailed) && <Notice icon={WifiOff} message={t('editor.offline')} />}
+        {tool ? <ToolStatus tool={tool} /> : <MeasurementChip />}
+        {hasCrossing && <Notice message={t('editor.notices.shapeCrossesItself')} />}
+        <WalkStatus />
+        <ModeHint />
+        <VertexActions />
+      </View>
+    </View>
+  );
+}
+
+function Notice(props: Parameters<typeof Banner>[0]) {
+  return (
+    <View style={styles.notice}>
+      <Banner {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: MAP_MARGIN,
+    right: MAP_MARGIN,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  stack: {
+    width: '100%',
+    maxWidth: MAX_CONTROLS_WIDTH,
+    alignItems: 'center',
+    gap: ROW_GAP,
+    pointerEvents: 'box-none',
+  },
+  notice: { maxWidth: '100%', pointerEvents: 'none' },
+});

@@ -1,0 +1,35 @@
+import { estimateMeasurement } from '../../../editor/runningMeasurement';
+import type { ShapeKind, ShapeMeasurement } from '../../../model/shape';
+import type { Unit } from '../../../model/units';
+import { useEditorState, useGestureState } from '../../../stores/editor/editorContext';
+import { getDrawingKind } from '../../../stores/editor/editorState';
+
+interface ChipSubject extends ShapeMeasurement {
+  kind: ShapeKind;
+  displayUnit: Unit | null;
+  /** Whether the value is still changing under a finger or during a walk. */
+  isLive: boolean;
+}
+
+/** Returns what the chip measures: a drag, the stroke, the draft, or the shape just saved. */
+export function useChipSubject(): ChipSubject | null {
+  const { stroke, previewShape, draggedVertex } = useGestureState((state) => state);
+  const state = useEditorState((currentState) => currentState);
+  const { draft, draftShape, draftUnits, savedShape, sheet, walkStatus } = state;
+  const drawingKind = getDrawingKind(state);
+
+  if (previewShape && draggedVertex) {
+    return { ...previewShape, ...estimateMeasurement(previewShape), isLive: true };
+  }
+  if (stroke && drawingKind) {
+    const displayUnit = draftUnits[drawingKind];
+    return { ...stroke.getMeasurement(), kind: drawingKind, displayUnit, isLive: true };
+  }
+  if (draft && !sheet) {
+    const { kind } = draft;
+    const measurement = draftShape ?? { areaM2: kind === 'polygon' ? 0 : null, lengthM: 0 };
+    const isLive = walkStatus === 'recording';
+    return { ...measurement, kind, displayUnit: draftUnits[kind], isLive };
+  }
+  return savedShape && { ...savedShape, isLive: false };
+}

@@ -1,0 +1,93 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { hasOverlappingPolygons } from '../../../geometry/overlap';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { sumMeasurements } from '../../../model/projectSummary';
+import type { Quantity } from '../../../model/quantity';
+import type { Shape } from '../../../model/shape';
+import { useSettings } from '../../../stores/settingsStore';
+import { createThemedStyles } from '../../../theme/theme';
+import { MOTION_DURATION_MS, RADII, SPACING } from '../../../theme/tokens';
+
+/** Runs once the sheet has opened, because it can take long in a large project. */
+function useHasOverlap(shapes: Shape[]): boolean {
+  const [hasOverlap, setHasOverlap] = useState(false);
+  useEffect(() => {
+    const polygons = shapes.filter(({ kind }) => kind === 'polygon');
+    const timer = setTimeout(
+      () => setHasOverlap(hasOverlappingPolygons(polygons)),
+      MOTION_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [shapes]);
+  return hasOverlap;
+}
+
+interface SumCardProps {
+  label: string;
+  quantity: Quantity;
+  remark?: string;
+}
+
+function SumCard({ label, quantity, remark }: SumCardProps) {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  return (
+    <View accessible style={styles.card}>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="heading">{formatter.formatQuantity(quantity)}</Text>
+      {remark !== undefined && (
+        <Text variant="caption" color="onWarningContainer">
+          {remark}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function MeasurementSums({ shapes }: { shapes: Shape[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { areaUnit, lengthUnit } = useSettings((settings) => settings);
+  const { areaSumM2, lengthSumM } = useMemo(() => sumMeasurements(shapes), [shapes]);
+  const hasOverlap = useHasOverlap(shapes);
+  return (
+    <View style={styles.cards}>
+      {areaSumM2 > 0 && (
+        <SumCard
+          label={t('features.sumOfAreas')}
+          quantity={{ baseValue: areaSumM2, unit: areaUnit }}
+          remark={hasOverlap ? t('features.someAreasOverlap') : undefined}
+        />
+      )}
+      {lengthSumM > 0 && (
+        <SumCard
+          label={t('features.sumOfLengths')}
+          quantity={{ baseValue: lengthSumM, unit: lengthUnit }}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.xs,
+  },
+  card: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADII.input,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
