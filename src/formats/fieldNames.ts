@@ -1,0 +1,86 @@
+import { normalizeSearchText } from '../model/search';
+
+/**
+ * Names of columns and properties in the app's languages. Earlier names take precedence, so those
+ * with a second meaning come last: "Länge" is both a longitude and a length.
+ */
+const FIELD_NAMES = {
+  latitude:
+    'latitude lat breitengrad latitud latitudine широта 緯度 北緯 decimallatitude gpslatitude ' +
+    'gpslat breite širina y',
+  longitude:
+    'longitude lon lng längengrad laengengrad longitudine довгота долгота 経度 東経 ' +
+    'decimallongitude gpslongitude gpslon gpslng zemljepisnadolžina geografskadolžina ' +
+    'geografischelänge geographischelänge longitud long länge laenge dolžina x',
+  position:
+    'coordinates coords latlng latlon latlong koordinaten coordonnées coordenadas coordinate ' +
+    'koordinate координаты координати 座標 wkt gps geometry position location',
+  name:
+    'name title bezeichnung titel nom titre nombre título nome titolo ime naziv название имя ' +
+    'наименование назва імя 名前 名称 タイトル label place placename site ort lieu lugar luogo ' +
+    'kraj место місце 場所 地名',
+  note:
+    'description note notes desc comment comments beschreibung notiz bemerkung kommentar ' +
+    'remarque commentaire descripción nota notas descrição observações descrizione opis opomba ' +
+    'opombe описание заметка примечание опис нотатка примітка メモ 説明 備考',
+};
+
+export type Field = keyof typeof FIELD_NAMES;
+
+const MAX_HEADER_LENGTH = 80;
+
+/** Removes case, accents and a unit in brackets, and splits at spaces and punctuation. */
+function splitWords(header: string): string[] {
+  return normalizeSearchText(header.slice(0, MAX_HEADER_LENGTH))
+    .replace(/[([（][^)\]）]*[)\]）]/g, ' ')
+    .split(/[\s_.,:/°'’*#-]+/);
+}
+
+function createRanks(field: Field): Map<string, number> {
+  return new Map(FIELD_NAMES[field].split(' ').map((name, rank) => [splitWords(name)[0], rank]));
+}
+
+const ranksByField: Partial<Record<Field, Map<string, number>>> = {};
+
+/**
+ * Returns the index of the header that best names `field`, or -1. A whole header beats one word
+ * of a longer header, such as "Site name".
+ */
+export function findFieldIndex(headers: string[], field: Field): number {
+  const ranks = (ranksByField[field] ??= createRanks(field));
+  let bestIndex = -1;
+  let bestRank = Infinity;
+  headers.forEach((header, index) => {
+    const words = splitWords(header);
+    const wordRank = Math.min(...words.map((word) => ranks.get(word) ?? Infinity));
+    const rank = ranks.get(words.join('')) ?? ranks.size + wordRank;
+    if (rank < bestRank) {
+      bestIndex = index;
+      bestRank = rank;
+    }
+  });
+  return bestIndex;
+}
+
+/** Returns a function that finds the name and the note among the properties of a feature. */
+export function createPropertyReader() {
+  // The features of a file mostly share their keys.
+  const indexesByKeys = new Map<string, number[]>();
+  return (properties: Partial<Record<string, unknown>>): { name: string; description: string } => {
+    const keys = Object.keys(properties).filter((key) => properties[key] !== null);
+    const cacheKey = keys.join('\n');
+    const indexes = indexesByKeys.get(cacheKey) ?? [
+      findFieldIndex(keys, 'name'),
+      findFieldIndex(keys, 'note'),
+    ];
+    indexesByKeys.set(cacheKey, indexes);
+    const [name, description] = indexes.map((index) => formatProperty(properties[keys[index]]));
+    return { name, description };
+  };
+}
+
+function formatProperty(value: unknown): string {
+  // Converters from KML wrap an HTML description as {"@type": "html", "value": "..."}.
+  const scalar = typeof value === 'object' && value && 'value' in value ? value.value : value;
+  return typeof scalar === 'string' || typeof scalar === 'number' ? String(scalar) : '';
+}
