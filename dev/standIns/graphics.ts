@@ -15,7 +15,8 @@ export function createGraphicsService(): GraphicsService {
       import('@shopify/react-native-skia/lib/module/skia/web'),
     ]);
     const canvasKit = await initializeCanvasKit({ locateFile: () => canvasKitWasmUrl });
-    const skia: Graphics['skia'] = JsiSkApi(canvasKit);
+    // The package declares its types twice, and TypeScript treats the copies as different.
+    const skia = JsiSkApi(canvasKit) as unknown as Graphics['skia'];
     simulateLowMemory(skia);
     const [interRegular, interSemiBold, notoSansJp, notoEmoji] = await Promise.all(
       [interRegularUrl, interSemiBoldUrl, notoSansJpUrl, notoEmojiUrl].map((url) =>

@@ -1,4 +1,5 @@
 import { hasOverlappingPolygons } from '../geometry/overlap';
+import { getShapeName } from '../i18n/featureNames';
 import { sumMeasurements } from '../model/projectSummary';
 import { getShapeQuantity } from '../model/quantity';
 import type { Shape } from '../model/shape';
@@ -29,9 +30,7 @@ export function createLegendContent(
   const { units, formatter, t } = localization;
   const listedShapes = shapes.length > maxRowCount ? shapes.slice(0, maxRowCount - 1) : shapes;
   const shapeRows = listedShapes.map((shape): LegendRow => ({
-    label:
-      shape.name ||
-      t(shape.kind === 'polygon' ? 'features.unnamedPolygon' : 'features.unnamedPolyline'),
+    label: getShapeName(shape, t),
     value: formatter.formatQuantity(getShapeQuantity(shape, units)),
     shape,
   }));

@@ -94,7 +94,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surfaceMuted,
-    ...SHADOWS.floating,
+    // The ring sets a dark map off from the dark page.
+    boxShadow: `0 0 0 1px ${colors.border}, ${SHADOWS.floating.boxShadow}`,
   },
   image: { ...StyleSheet.absoluteFill, borderRadius: CORNER_RADIUS },
   enlargeBadge: {
