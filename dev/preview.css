@@ -108,8 +108,14 @@ textarea {
   overflow-wrap: anywhere;
 
   & :is(a, button) {
-    min-height: 44px;
-    margin-right: 16px;
+    display: inline-block;
+    margin-right: 12px;
+    padding: 14px 24px;
+    border: 0;
+    border-radius: 12px;
+    background: #8883;
+    color: inherit;
     font: inherit;
+    text-decoration: none;
   }
 }

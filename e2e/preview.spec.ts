@@ -65,3 +65,27 @@ test('the large sample opens with a bounded number of annotations', async ({ pag
   expect(annotations.length).toBeGreaterThan(0);
   expect(annotations.length).toBeLessThan(1_000);
 });
+
+/** Leaflet places the tiles with its own projection, so this checks the shared one. */
+async function measureTileOffset(page) {
+  const { origin, worldSize } = (await waitForMap(page)).viewport;
+  const tile = page.locator('.leaflet-tile').last();
+  const { x, y, z } = JSON.parse(await tile.getAttribute('data-coords'));
+  const box = await tile.boundingBox();
+  return Math.max(
+    Math.abs(box.x - (x / 2 ** z - origin.x) * worldSize),
+    Math.abs(box.y - (y / 2 ** z - origin.y) * worldSize),
+  );
+}
+
+test('tiles lie within 1 dp of the viewport at a fractional zoom', async ({ page }) => {
+  await openProject(page, 'Hillside farm');
+  expect(await measureTileOffset(page)).toBeLessThan(1);
+});
+
+test('tiles lie within 1 dp of the viewport in the world view', async ({ page, t }) => {
+  await openPreview(page, { location: 'denied' });
+  await page.getByRole('button', { name: t('library.empty.action') }).tap();
+  await page.getByRole('button', { name: t('library.create'), exact: true }).tap();
+  expect(await measureTileOffset(page)).toBeLessThan(1);
+});

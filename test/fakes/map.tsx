@@ -12,7 +12,7 @@ import {
 import { WINDOW_SIZE } from '../phone';
 
 /** Every channel of every pixel of a snapshot, alpha aside. */
-export const SNAPSHOT_GRAY_LEVEL = 200;
+const SNAPSHOT_GRAY_LEVEL = 200;
 
 function createSnapshot() {
   const png = new PNG({

@@ -25,6 +25,8 @@ export class MapCamera {
   readonly map: LeafletMap;
   /** Whether the move that Leaflet is starting comes from `moveTo`. */
   isStartingMove = false;
+  /** 0 unless an animation is running. */
+  private animationEndMs = 0;
 
   constructor(
     container: HTMLElement,
@@ -45,6 +47,7 @@ export class MapCamera {
       // A CSS zoom animation emits no `move` events, so shapes could not follow it.
       zoomAnimation: false,
     });
+    this.map.on('movestart moveend', () => (this.animationEndMs = 0));
     this.moveTo(requestedCamera);
   }
 
@@ -75,17 +78,20 @@ export class MapCamera {
       const { lng } = this.map.getCenter();
       const nearestCenter = { ...center, lng: lng + wrapLongitude(center.lng - lng) };
       this.map.flyTo(nearestCenter, zoom, { duration: durationMs / 1_000 });
+      this.animationEndMs = performance.now() + durationMs;
     } else {
       this.map.setView(center, zoom, { animate: false });
     }
     this.isStartingMove = false;
   }
 
-  /** Keeps the camera, which then appears at the centre of the new `frame`. */
+  /** Keeps the camera, or the animation towards it, at the centre of the new `frame`. */
   setFrame(frame: MapFrame): void {
-    const { camera } = this.getViewport();
+    const isAnimating = this.animationEndMs > 0;
+    const camera = isAnimating ? this.requestedCamera : this.getViewport().camera;
+    const remainingMs = this.animationEndMs - performance.now();
     this.frame = frame;
     this.map.invalidateSize({ pan: false });
-    this.moveTo(camera);
+    this.moveTo(camera, remainingMs);
   }
 }

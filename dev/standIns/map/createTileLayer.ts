@@ -24,6 +24,7 @@ class SampleTileLayer extends GridLayer {
 
   override createTile(coords: Coords, done: DoneCallback) {
     const canvas = document.createElement('canvas');
+    canvas.dataset.coords = JSON.stringify(coords);
     this.drawTile(canvas, coords).then(() => done(undefined, canvas));
     return canvas;
   }
