@@ -1,6 +1,5 @@
-import { booleanOpWithPolyTree, ClipType, FillRule, PolyTree64, union } from 'clipper2-ts';
-import type { PolyPath64 } from 'clipper2-ts';
 import { projectToLocalPlane } from './localPlane';
+import { getPointKey, resolveRings, type Region } from './region';
 import { computeSimplePolygonArea } from './sphericalExcess';
 import type { LatLng, Point, Polygon } from './types';
 
@@ -9,9 +8,6 @@ export const GRID_EXTENT = 2 ** 38;
 
 /** A piece below this share of the largest piece's area is a product of rounding. */
 const MIN_AREA_RATIO = 1e-9;
-
-/** Simple rings in grid coordinates: outer rings are anticlockwise and holes clockwise. */
-export type Region = Point[][];
 
 /** A polygon and the paths that cut it, on a common integer grid. */
 export interface ClippingGrid {
@@ -64,48 +60,8 @@ export function createClippingGrid(
   };
 }
 
-function getPointKey({ x, y }: Point): string {
-  return `${x},${y}`;
-}
-
 function getAngleFromYAxis([start, end]: Point[]): number {
   return Math.atan2(end.x - start.x, end.y - start.y);
-}
-
-/** Returns the region inside the first of `rings` and outside the others. */
-export function resolveRings([outerRing, ...holes]: Point[][]): Region {
-  // Holes are resolved one by one, or two that wind in opposite directions would cancel out.
-  const resolvedHoles = holes.flatMap((hole) => union([hole], FillRule.NonZero));
-  return subtractRegion([outerRing], resolvedHoles).flat();
-}
-
-/** Returns the connected parts of `region` that are outside `clip`, each with its outer ring first. */
-export function subtractRegion(region: Region, clip: Region): Region[] {
-  return clipRegion(ClipType.Difference, region, clip);
-}
-
-/** Returns the connected parts of `region` that are inside `clip`, each with its outer ring first. */
-export function intersectRegions(region: Region, clip: Region): Region[] {
-  return clipRegion(ClipType.Intersection, region, clip);
-}
-
-function clipRegion(clipType: ClipType, region: Region, clip: Region): Region[] {
-  const tree = new PolyTree64();
-  booleanOpWithPolyTree(clipType, region, clip, tree, FillRule.NonZero);
-  return collectParts(tree);
-}
-
-/** The children of an outer ring are its holes, and their children are islands. */
-function collectParts(parent: PolyPath64): Region[] {
-  return getChildren(parent).flatMap((outerNode) => {
-    const holeNodes = getChildren(outerNode);
-    const rings = [outerNode, ...holeNodes].map((node) => node.poly ?? []);
-    return [rings, ...holeNodes.flatMap(collectParts)];
-  });
-}
-
-function getChildren(node: PolyPath64): PolyPath64[] {
-  return Array.from({ length: node.count }, (_, index) => node.child(index));
 }
 
 /** Converts connected `parts` to polygons, largest first. */

@@ -56,7 +56,7 @@ function project(paths: Paths, projection: Projection): LocalPlane | null {
 
   const projectedPaths: Point[][] = [];
   for (const path of paths) {
-    const projectedPath: Point[] = [];
+    const projectedPath = new Array<Point>(path.length);
     for (let index = 0; index < path.length; index++) {
       const { lat, lng } = path[index];
       const sinLat = sin(lat * radiansPerDegree);

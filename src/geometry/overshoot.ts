@@ -12,8 +12,8 @@ import type { LatLng, Point } from './types';
 /** In a small loop, only this share of its radius around the start counts as the closing zone. */
 const MAX_ZONE_SHARE = 0.4;
 
-/** A tail that passes closer than this to the start ends at the start itself. */
-const MIN_CLOSING_EDGE_M = 0.01;
+/** A vertex that is this close to a computed point is used instead of it, and stays exact. */
+const MIN_EDGE_M = 0.01;
 
 /** The number of points sampled to estimate how far the loop extends from its start. */
 const EXTENT_SAMPLE_COUNT = 16;
@@ -80,7 +80,7 @@ function cutAtApproach(tail: Point[], start: Point): Point[] {
     .map((end, index) => getDistanceToSegment(start, tail[index], end));
   const index = distances.indexOf(Math.min(...distances));
   const keptPoints = tail.slice(0, index + 1);
-  if (distances[index] < MIN_CLOSING_EDGE_M) return keptPoints;
+  if (distances[index] < MIN_EDGE_M) return keptPoints;
   const [from, to] = tail.slice(index);
   const fraction = getNearestFraction(start, from, to);
   return [...keptPoints, fraction === 1 ? to : interpolatePoint(from, to, fraction)];
@@ -107,7 +107,9 @@ function removeLoops(path: Point[], zone: Zone): Point[] {
 function findLastCrossing(a: Point, b: Point, path: Point[], firstEdgeIndex: number, zone: Zone) {
   for (let edgeIndex = path.length - 2; edgeIndex >= firstEdgeIndex; edgeIndex--) {
     const point = findSegmentIntersection(a, b, path[edgeIndex], path[edgeIndex + 1]);
-    if (point && getPointDistance(point, zone.center) <= zone.radiusM) return { point, edgeIndex };
+    if (!point || getPointDistance(point, zone.center) > zone.radiusM) continue;
+    const vertex = [path[edgeIndex], b].find((end) => getPointDistance(end, point) < MIN_EDGE_M);
+    return { point: vertex ?? point, edgeIndex };
   }
   return null;
 }

@@ -123,8 +123,10 @@ function findSplitIndex(
   const end = points[last];
   const { lat: startLat, lng: startLng } = start;
 
-  // Distances are in degrees of latitude, on an equirectangular map that is true to scale at `start`.
-  const lngScale = Math.cos(startLat * RADIANS_PER_DEGREE);
+  // Distances are in degrees of latitude, on an equirectangular map. It is true to scale where the
+  // edge is nearest to the equator, so it overstates distances elsewhere.
+  const nearestLat = startLat * startLat < end.lat * end.lat ? startLat : end.lat;
+  const lngScale = startLat * end.lat > 0 ? Math.cos(nearestLat * RADIANS_PER_DEGREE) : 1;
   const lngSpan = end.lng - startLng;
   const dx = lngSpan * lngScale;
   const dy = end.lat - startLat;

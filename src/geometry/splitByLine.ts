@@ -1,6 +1,7 @@
 import { EndType, inflatePaths, JoinType, stripDuplicates } from 'clipper2-ts';
-import { GRID_EXTENT, subtractRegion, type Region } from './clipping';
+import { GRID_EXTENT } from './clipping';
 import { getPointDistance, interpolatePoint } from './planar';
+import { subtractRegion, type Region } from './region';
 import type { Point } from './types';
 
 /** In grid units, of which a 100 m plot has about three to the nanometre. */
@@ -19,12 +20,13 @@ const END_EXTENSION = GRID_EXTENT / 10_000;
 export function splitByLine(region: Region, line: Point[]): Region[] {
   const distinctPoints = stripDuplicates(line, false);
   if (distinctPoints.length < 2) return [];
-  const path = extendEnds(distinctPoints);
-  const gap = inflatePaths([path], GAP_HALF_WIDTH, JoinType.Bevel, EndType.Butt);
+  const vertices = region.flat();
+  const path = extendEnds(distinctPoints, vertices);
+  const gap = inflatePaths([path], GAP_HALF_WIDTH, JoinType.Bevel, EndType.Square);
   const parts = subtractRegion(region, gap);
   // A polygon that crosses itself is several parts before any cut.
   if (parts.length <= subtractRegion(region, []).length) return [];
-  const snapPoint = createSnapper([...region.flat(), ...path]);
+  const snapPoint = createSnapper([...vertices, ...path]);
   return parts.flatMap((rings) =>
     subtractRegion(
       rings.map((ring) => ring.map(snapPoint)),
@@ -33,8 +35,10 @@ export function splitByLine(region: Region, line: Point[]): Region[] {
   );
 }
 
-function extendEnds(line: Point[]): Point[] {
+/** An end on one of `vertices` is exact, and extending it past a concave corner would leave a spike. */
+function extendEnds(line: Point[], vertices: Point[]): Point[] {
   const extend = (inner: Point, end: Point) => {
+    if (vertices.some((vertex) => getPointDistance(vertex, end) <= SNAP_DISTANCE)) return end;
     const { x, y } = interpolatePoint(inner, end, 1 + END_EXTENSION / getPointDistance(inner, end));
     return { x: Math.round(x), y: Math.round(y) };
   };

@@ -1,5 +1,6 @@
-import { GRID_EXTENT, intersectRegions, type ClippingGrid, type Region } from './clipping';
+import { GRID_EXTENT, type ClippingGrid } from './clipping';
 import { interpolatePoint } from './planar';
+import { intersectRegions, type Region } from './region';
 import { computeSignedRingArea } from './sphericalExcess';
 import type { Point } from './types';
 

@@ -1,4 +1,5 @@
-import { convertToPolygons, createClippingGrid, subtractRegion } from './clipping';
+import { convertToPolygons, createClippingGrid } from './clipping';
+import { subtractRegion } from './region';
 import type { LatLng, Polygon } from './types';
 
 /**

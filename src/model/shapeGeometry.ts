@@ -1,6 +1,7 @@
 import { computePolygonArea } from '../geometry/area';
 import { computePathLength, computePerimeter } from '../geometry/length';
 import { trimClosingOvershoot } from '../geometry/overshoot';
+import { hasSelfIntersection } from '../geometry/selfIntersection';
 import { simplifyToPointCount } from '../geometry/simplify';
 import { isSamePosition } from '../geometry/sphere';
 import type { LatLng } from '../geometry/types';
@@ -37,7 +38,10 @@ export function normalizeGeometry({ kind, points, holes }: ShapeGeometry): Shape
 
 /** Closes a line into an area. Returns null when it has fewer than three distinct points. */
 export function convertPolylineToPolygon({ points }: ShapeGeometry): ShapeGeometry | null {
-  const ring = trimClosingOvershoot(points, MAX_TRACK_OVERSHOOT_M);
+  // The last vertex may have been placed on purpose, so it moves only to undo a crossing.
+  const ring = hasSelfIntersection(points)
+    ? trimClosingOvershoot(points, MAX_TRACK_OVERSHOOT_M)
+    : points;
   return normalizeGeometry({ kind: 'polygon', points: ring, holes: [] });
 }
 
