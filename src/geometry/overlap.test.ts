@@ -1,0 +1,59 @@
+import { createCircle, createPath, createRectangle } from '../../test/geometry';
+import { hasOverlappingPolygons } from './overlap';
+import { splitPolygon } from './splitPolygon';
+
+const toPolygon = (points, holes = []) => ({ points, holes });
+const SQUARE = createRectangle(0, 0, 100, 100);
+
+test.each([
+  ['apart', createRectangle(200, 0, 300, 100), false],
+  ['sharing a side', createRectangle(100, 0, 200, 100), false],
+  ['sharing part of a side', createRectangle(100, 30, 200, 60), false],
+  ['overlapping by a rounding error of 1 cm', createRectangle(99.99, 0, 200, 100), false],
+  ['overlapping by 20 cm', createRectangle(99.8, 0, 200, 100), true],
+  ['nested', createRectangle(40, 40, 60, 60), true],
+  ['identical', SQUARE, true],
+])('two plots %s', (_, points, expected) => {
+  expect(hasOverlappingPolygons([toPolygon(SQUARE), toPolygon(points)])).toBe(expected);
+});
+
+test.each([
+  ['clear of its sides', createRectangle(40, 40, 90, 90), false],
+  ['against its sides', createRectangle(30, 30, 90, 90), false],
+  ['across a side', createRectangle(29, 40, 90, 90), true],
+])('a plot in the corner of an L, %s', (_, points, expected) => {
+  const lShape = createPath([
+    [0, 0],
+    [100, 0],
+    [100, 30],
+    [30, 30],
+    [30, 100],
+    [0, 100],
+  ]);
+  expect(hasOverlappingPolygons([toPolygon(lShape), toPolygon(points)])).toBe(expected);
+});
+
+test('a plot that fills a hole does not overlap', () => {
+  const pond = createRectangle(40, 40, 60, 60);
+  expect(hasOverlappingPolygons([toPolygon(pond), toPolygon(SQUARE, [pond])])).toBe(false);
+});
+
+test('the shares of a split do not overlap', () => {
+  const request = {
+    method: 'equalShares',
+    direction: createPath([
+      [0, 0],
+      [3, 1],
+    ]),
+    shareCount: 5,
+  };
+  expect(hasOverlappingPolygons(splitPolygon(toPolygon(createCircle(50, 40)), request))).toBe(
+    false,
+  );
+});
+
+test('finds an overlap across the antimeridian', () => {
+  const origin = { lat: -17, lng: 180 };
+  const rings = [createRectangle(-50, 0, 50, 50, origin), createRectangle(10, 10, 90, 90, origin)];
+  expect(hasOverlappingPolygons(rings.map((ring) => toPolygon(ring)))).toBe(true);
+});
