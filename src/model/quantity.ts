@@ -23,3 +23,9 @@ export function getShapeQuantity(
 export function getUnitsOfKind(kind: ShapeKind): readonly Unit[] {
   return kind === 'polygon' ? AREA_UNITS : LENGTH_UNITS;
 }
+
+/** Returns the unit for a sum of `shapes`: the one that they all show, or else `defaultUnit`. */
+export function getSumUnit(shapes: Pick<ShapeContent, 'displayUnit'>[], defaultUnit: Unit): Unit {
+  const units = new Set(shapes.map(({ displayUnit }) => displayUnit ?? defaultUnit));
+  return units.size === 1 ? [...units][0] : defaultUnit;
+}

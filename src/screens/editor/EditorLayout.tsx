@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import type { MapType } from '../../model/project';
 import { useEditorState } from '../../stores/editor/editorContext';
 import { createThemedStyles } from '../../theme/theme';
@@ -30,12 +31,16 @@ export const EditorLayout = memo(function EditorLayout({
   const styles = useStyles();
   const { frame, panelKey, reportPanelHeight } = useMapFrame();
   const { haveTilesFailed, handleTilesLoad } = useTileStatus();
+  const isFocused = useIsFocused();
   const tool = useEditorState((state) => state.tool);
   useLocationTracking();
   useRevealImports();
 
   return (
     <View style={styles.screen}>
+      {isFocused && mapType === 'satellite' && !haveTilesFailed && (
+        <StatusBar barStyle="light-content" />
+      )}
       <EditorMap
         mapType={mapType}
         padding={frame.padding}

@@ -1,9 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useIsOffline } from '../../services/useIsOffline';
 
 /** The map has no error event, so a rejected key or a dead connection only shows as silence. */
 const TILE_LOAD_TIMEOUT_MS = 10_000;
 
 export function useTileStatus(): { haveTilesFailed: boolean; handleTilesLoad(): void } {
+  const isOffline = useIsOffline();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
 
   useEffect(() => {
@@ -15,7 +17,7 @@ export function useTileStatus(): { haveTilesFailed: boolean; handleTilesLoad(): 
   }, [status]);
 
   return {
-    haveTilesFailed: status === 'timedOut',
+    haveTilesFailed: status === 'timedOut' || (status === 'loading' && isOffline),
     handleTilesLoad: useCallback(() => setStatus('loaded'), []),
   };
 }

@@ -1,4 +1,5 @@
 import { getShapeBounds } from '../../editor/featureBounds';
+import type { VertexAddress } from '../../editor/handles';
 import type { Hit } from '../../editor/hitTesting';
 import { getPathBounds } from '../../geometry/bounds';
 import { fitCameraToBounds } from '../../geometry/camera';
@@ -27,6 +28,10 @@ export function openSheet(
 
 export function closeSheet(editor: Editor): void {
   openSheet(editor, null);
+}
+
+export function selectVertex({ store }: Editor, vertex: VertexAddress | null): void {
+  store.setState({ selectedVertex: vertex, focus: null });
 }
 
 export function selectMarker(editor: Editor, marker: Marker, shouldZoomIn = false): void {

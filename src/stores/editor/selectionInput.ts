@@ -11,6 +11,7 @@ import type { Shape } from '../../model/shape';
 import type { Editor } from './editor';
 import { getSelectedMarker, getSelectedShape, IDLE_GESTURE_STATE } from './editorState';
 import { setShapeGeometry, updateMarker } from './featureActions';
+import { selectVertex } from './selectionActions';
 
 export const SELECTED_PIN_HIT_RADIUS_DP = 32;
 
@@ -82,7 +83,6 @@ export function tapHandle(editor: Editor, point: Point): boolean {
   if (handle.type === 'midpoint') {
     setShapeGeometry(editor, shape.id, insertVertex(shape, handle));
   }
-  const { ringIndex, vertexIndex } = handle;
-  editor.store.setState({ selectedVertex: { ringIndex, vertexIndex } });
+  selectVertex(editor, handle);
   return true;
 }

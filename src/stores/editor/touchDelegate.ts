@@ -6,7 +6,7 @@ import { addVertexAt, startStroke } from './drawingInput';
 import type { Editor } from './editor';
 import { getDrawingKind } from './editorState';
 import { addMarker } from './featureActions';
-import { closeSheet, selectHit } from './selectionActions';
+import { closeSheet, selectHit, selectVertex } from './selectionActions';
 import { startSelectionDrag, tapHandle } from './selectionInput';
 
 function handleDrawingTap(editor: Editor, point: Point): void {
@@ -40,7 +40,9 @@ export function handleTap(editor: Editor, point: Point): void {
     return;
   }
   const state = editor.store.getState();
-  if (getDrawingKind(state) && !state.sheet) {
+  if (state.selectedVertex) {
+    selectVertex(editor, null);
+  } else if (getDrawingKind(state) && !state.sheet) {
     handleDrawingTap(editor, point);
   } else {
     handleFeatureTap(editor, point);
@@ -49,7 +51,7 @@ export function handleTap(editor: Editor, point: Point): void {
 
 function startDrag(editor: Editor, start: Point): DragHandler | null {
   editor.camera.stop();
-  editor.store.setState({ focus: null, selectedVertex: null });
+  selectVertex(editor, null);
   const state = editor.store.getState();
   const kind = getDrawingKind(state);
   if (!kind || state.sheet || state.inputMethod !== 'freehand') {

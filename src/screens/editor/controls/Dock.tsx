@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { INPUT_METHODS } from '../../../model/draft';
 import { useEditorState } from '../../../stores/editor/editorContext';
 import { getDrawingKind } from '../../../stores/editor/editorState';
+import { createThemedStyles } from '../../../theme/theme';
 import { RADII, SHADOWS } from '../../../theme/tokens';
 import {
   ACTION_ROW_HEIGHT,
@@ -10,6 +11,7 @@ import {
   MAP_MARGIN,
   MAX_CONTROLS_WIDTH,
   ROW_GAP,
+  TOOLBAR_PADDING,
 } from '../layout';
 import { DraftActions, WalkButton } from './DraftActions';
 import { HistoryControls } from './HistoryControls';
@@ -18,6 +20,7 @@ import { ModeToolbar } from './ModeToolbar';
 
 /** The toolbar and the rows above it. `getDockHeight` must agree with this layout. */
 export function Dock() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const draft = useEditorState((state) => state.draft);
   const isDrawingMode = useEditorState((state) => getDrawingKind(state) !== null);
@@ -38,18 +41,16 @@ export function Dock() {
             </>
           )}
         </View>
-        {isDrawingMode && (
-          <View style={styles.inputMethods}>
-            <InputMethodControl methods={INPUT_METHODS} />
-          </View>
-        )}
-        <ModeToolbar />
+        <View style={styles.toolbar}>
+          {isDrawingMode && <InputMethodControl methods={INPUT_METHODS} />}
+          <ModeToolbar />
+        </View>
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     position: 'absolute',
     left: MAP_MARGIN,
@@ -65,5 +66,11 @@ const styles = StyleSheet.create({
     gap: ROW_GAP,
     pointerEvents: 'box-none',
   },
-  inputMethods: { borderRadius: RADII.input, ...SHADOWS.floating },
-});
+  toolbar: {
+    gap: TOOLBAR_PADDING,
+    padding: TOOLBAR_PADDING,
+    borderRadius: RADII.input + TOOLBAR_PADDING,
+    backgroundColor: colors.surface,
+    ...SHADOWS.floating,
+  },
+}));

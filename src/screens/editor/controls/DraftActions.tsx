@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { hasSeveralSteps } from '../../../editor/draft';
@@ -14,6 +14,8 @@ import { useEditor, useEditorState } from '../../../stores/editor/editorContext'
 import { pauseWalk, startWalk } from '../../../stores/editor/walkActions';
 import { SHADOWS, SPACING } from '../../../theme/tokens';
 import { ACTION_ROW_HEIGHT } from '../layout';
+
+const MIN_WIDTH_FOR_ALL_ICONS = 375;
 
 export function WalkButton() {
   const { t } = useTranslation();
@@ -51,6 +53,7 @@ interface DraftActionsProps {
 export function DraftActions({ draft, isWalking }: DraftActionsProps) {
   const { t } = useTranslation();
   const editor = useEditor();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ALL_ICONS;
   const canDiscard = hasSeveralSteps(draft);
   return (
     <>
@@ -75,7 +78,7 @@ export function DraftActions({ draft, isWalking }: DraftActionsProps) {
         </>
       ) : (
         <Button
-          icon={canDiscard ? undefined : Undo2}
+          icon={canDiscard && isNarrow ? undefined : Undo2}
           variant="floating"
           label={t('common.undo')}
           onPress={() => undoDraft(editor)}

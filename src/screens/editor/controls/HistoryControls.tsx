@@ -10,6 +10,9 @@ export function HistoryControls() {
   const { history } = useEditor();
   const canUndo = useEditorState((state) => state.canUndo);
   const canRedo = useEditorState((state) => state.canRedo);
+  if (!canUndo && !canRedo) {
+    return null;
+  }
   return (
     <FloatingGroup direction="row">
       <IconButton

@@ -10,7 +10,6 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../../geometry/viewport';
 import type { MapType } from '../../../model/project';
 import { zoomBy } from '../../../stores/editor/cameraActions';
 import { useCameraState, useEditor, useEditorState } from '../../../stores/editor/editorContext';
-import { getSelectedId } from '../../../stores/editor/editorState';
 import { showMyLocation } from '../../../stores/editor/locationActions';
 import { useLibraryActions } from '../../../stores/libraryStore';
 import { useSettings } from '../../../stores/settingsStore';
@@ -18,7 +17,6 @@ import { useTheme } from '../../../theme/theme';
 import { SIZES } from '../../../theme/tokens';
 import { LOGO_HEIGHT, MAP_MARGIN, ROW_GAP } from '../layout';
 import { FloatingGroup } from './FloatingGroup';
-import { HistoryControls } from './HistoryControls';
 
 function LocationButton() {
   const { t } = useTranslation();
@@ -81,22 +79,22 @@ interface MapControlsProps {
   bottom: number;
 }
 
-/** Above a sheet only Undo and Redo remain, which leaves the rest of the map to the selection. */
+/** Hidden above a sheet, which leaves the rest of the map to the selection. */
 export function MapControls({ projectId, mapType, bottom }: MapControlsProps) {
   const { t } = useTranslation();
   const { setProjectView } = useLibraryActions();
   const hideZoomButtons = useSettings((settings) => settings.hideZoomButtons);
   const isSheetOpen = useEditorState((state) => state.sheet !== null);
   const isToolActive = useEditorState((state) => state.tool !== null);
-  const showsHistory = useEditorState(
-    (state) => getSelectedId(state) !== null && (state.canUndo || state.canRedo),
-  );
   const otherMapType = mapType === 'standard' ? 'satellite' : 'standard';
+  if (isSheetOpen) {
+    return null;
+  }
   return (
     <View style={[styles.frame, { bottom }]}>
-      {!isSheetOpen && <MapScale mapType={mapType} />}
+      <MapScale mapType={mapType} />
       <View style={styles.buttons}>
-        {!isSheetOpen && !isToolActive && (
+        {!isToolActive && (
           <FloatingGroup direction="column">
             <IconButton
               icon={Layers}
@@ -106,8 +104,7 @@ export function MapControls({ projectId, mapType, bottom }: MapControlsProps) {
             <LocationButton />
           </FloatingGroup>
         )}
-        {!isSheetOpen && !hideZoomButtons && <ZoomButtons />}
-        {showsHistory && <HistoryControls />}
+        {!hideZoomButtons && <ZoomButtons />}
       </View>
     </View>
   );

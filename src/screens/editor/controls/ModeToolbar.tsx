@@ -11,8 +11,8 @@ import { useEditor, useEditorState } from '../../../stores/editor/editorContext'
 import { EDITOR_MODES } from '../../../stores/editor/editorState';
 import { setMode } from '../../../stores/editor/modeActions';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
-import { RADII, SHADOWS } from '../../../theme/tokens';
-import { TOOLBAR_HEIGHT } from '../layout';
+import { RADII } from '../../../theme/tokens';
+import { MODE_ROW_HEIGHT } from '../layout';
 
 const MODE_ICONS = {
   pan: Hand,
@@ -21,8 +21,6 @@ const MODE_ICONS = {
   marker: MapPin,
   select: MousePointer2,
 };
-
-const TOOLBAR_PADDING = 6;
 
 export function ModeToolbar() {
   const { t } = useTranslation();
@@ -57,20 +55,13 @@ export function ModeToolbar() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  toolbar: {
-    height: TOOLBAR_HEIGHT,
-    flexDirection: 'row',
-    padding: TOOLBAR_PADDING,
-    borderRadius: RADII.sheet,
-    backgroundColor: colors.surface,
-    ...SHADOWS.floating,
-  },
+  toolbar: { height: MODE_ROW_HEIGHT, flexDirection: 'row' },
   mode: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    borderRadius: RADII.sheet - TOOLBAR_PADDING,
+    borderRadius: RADII.input,
   },
   selectedMode: { backgroundColor: colors.primary },
 }));

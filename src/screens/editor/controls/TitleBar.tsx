@@ -8,11 +8,13 @@ import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { getUnpaddedCamera } from '../../../geometry/camera';
-import { useEditor } from '../../../stores/editor/editorContext';
+import { useEditor, useEditorState } from '../../../stores/editor/editorContext';
+import { getSelectedId } from '../../../stores/editor/editorState';
 import { closeSheet, openSheet } from '../../../stores/editor/selectionActions';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { RADII, SHADOWS, SPACING } from '../../../theme/tokens';
 import { ROW_GAP, TITLE_BAR_HEIGHT } from '../layout';
+import { HistoryControls } from './HistoryControls';
 
 export function TitleBar({ name }: { name: string }) {
   const { t } = useTranslation();
@@ -20,6 +22,10 @@ export function TitleBar({ name }: { name: string }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const editor = useEditor();
+  // The dock is covered while a feature is selected, and on the map the buttons would hide handles.
+  const showsHistory = useEditorState(
+    (state) => getSelectedId(state) !== null && (state.canUndo || state.canRedo),
+  );
 
   function openExport(): void {
     closeSheet(editor);
@@ -53,12 +59,16 @@ export function TitleBar({ name }: { name: string }) {
         </Text>
         <List size={20} color={colors.textSecondary} />
       </Touchable>
-      <IconButton
-        icon={Share}
-        variant="floating"
-        accessibilityLabel={t('editor.export')}
-        onPress={openExport}
-      />
+      {showsHistory ? (
+        <HistoryControls />
+      ) : (
+        <IconButton
+          icon={Share}
+          variant="floating"
+          accessibilityLabel={t('imageExport.title')}
+          onPress={openExport}
+        />
+      )}
     </View>
   );
 }

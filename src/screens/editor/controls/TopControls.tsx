@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
 import { UnsavedChangesBanner } from '../../../components/UnsavedChangesBanner';
 import { useIsOffline } from '../../../services/useIsOffline';
-import { useEditor, useEditorState } from '../../../stores/editor/editorContext';
+import { useEditor, useEditorState, useGestureState } from '../../../stores/editor/editorContext';
+import { RADII, SHADOWS } from '../../../theme/tokens';
 import { MAP_MARGIN, MAX_CONTROLS_WIDTH, ROW_GAP } from '../layout';
 import { ToolStatus } from '../tools/ToolStatus';
 import { MeasurementChip } from './MeasurementChip';
@@ -27,10 +28,15 @@ export function TopControls({ name, haveTilesFailed }: TopControlsProps) {
   const isOffline = useIsOffline();
   const tool = useEditorState((state) => state.tool);
   const hasCrossing = useEditorState((state) => state.draftCrossing !== null && !state.sheet);
+  const hasSelectedVertex = useEditorState((state) => state.selectedVertex !== null);
+  const isDraggingVertex = useGestureState((state) => state.draggedVertex !== null);
+  // These take the title bar's place, so that they do not cover the shape being worked on.
+  const showsTitleBar = !tool && !hasSelectedVertex && !isDraggingVertex;
   return (
     <View style={[styles.frame, { top: insets.top + ROW_GAP }]}>
       <View style={styles.stack}>
-        {!tool && <TitleBar name={name} />}
+        {showsTitleBar && <TitleBar name={name} />}
+        <VertexActions />
         <UnsavedChangesBanner />
         {document.unreadableRecordCount > 0 && <Notice message={t('editor.damagedRecords')} />}
         {(isOffline || haveTilesFailed) && <Notice icon={WifiOff} message={t('editor.offline')} />}
@@ -38,7 +44,6 @@ export function TopControls({ name, haveTilesFailed }: TopControlsProps) {
         {hasCrossing && <Notice message={t('editor.notices.shapeCrossesItself')} />}
         <WalkStatus />
         <ModeHint />
-        <VertexActions />
       </View>
     </View>
   );
@@ -67,5 +72,10 @@ const styles = StyleSheet.create({
     gap: ROW_GAP,
     pointerEvents: 'box-none',
   },
-  notice: { maxWidth: '100%', pointerEvents: 'none' },
+  notice: {
+    maxWidth: '100%',
+    borderRadius: RADII.card,
+    pointerEvents: 'none',
+    ...SHADOWS.floating,
+  },
 });

@@ -1,15 +1,16 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { canDeleteVertex } from '../../../editor/reshape';
 import { useEditor, useEditorState } from '../../../stores/editor/editorContext';
 import { getSelectedShape } from '../../../stores/editor/editorState';
 import { deleteShapeVertex, removeHole } from '../../../stores/editor/featureActions';
-import { SIZES } from '../../../theme/tokens';
-import { ROW_GAP } from '../layout';
-import { StatusPill } from './StatusPill';
+import { selectVertex } from '../../../stores/editor/selectionActions';
+import { ROW_GAP, TITLE_BAR_HEIGHT } from '../layout';
 
 /** What can be done with the vertex that was tapped. */
 export function VertexActions() {
@@ -20,23 +21,23 @@ export function VertexActions() {
   if (!shape || !vertex) {
     return null;
   }
-  const canDelete = canDeleteVertex(shape, vertex);
-  const isOnHole = vertex.ringIndex > 0;
-  if (!canDelete && !isOnHole) {
-    return <StatusPill message={t('editor.vertex.isNeeded')} />;
-  }
   return (
     <View style={styles.row}>
-      {canDelete && (
-        <Button
-          variant="floating"
-          icon={Trash}
-          label={t('editor.vertex.delete')}
-          onPress={() => deleteShapeVertex(editor, shape, vertex)}
-          style={styles.button}
-        />
-      )}
-      {isOnHole && (
+      <IconButton
+        icon={X}
+        variant="floating"
+        accessibilityLabel={t('common.cancel')}
+        onPress={() => selectVertex(editor, null)}
+      />
+      <Button
+        variant="floating"
+        icon={Trash}
+        label={t('editor.vertex.delete')}
+        disabled={!canDeleteVertex(shape, vertex)}
+        onPress={() => deleteShapeVertex(editor, shape, vertex)}
+        style={styles.button}
+      />
+      {vertex.ringIndex > 0 && (
         <Button
           variant="floating"
           icon={Eraser}
@@ -51,11 +52,11 @@ export function VertexActions() {
 
 const styles = StyleSheet.create({
   row: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     gap: ROW_GAP,
     pointerEvents: 'box-none',
   },
-  button: { minHeight: SIZES.touchTarget },
+  button: { flexGrow: 1, minHeight: TITLE_BAR_HEIGHT },
 });

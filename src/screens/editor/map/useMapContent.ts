@@ -9,7 +9,7 @@ import {
   useGestureState,
   useScene,
 } from '../../../stores/editor/editorContext';
-import { getSelectedId, getSelectedMarker } from '../../../stores/editor/editorState';
+import { getSelectedMarker, getSelectedShape } from '../../../stores/editor/editorState';
 import { usePreviewPieces } from '../tools/usePreviewPieces';
 import { createDraftMapShapes, useDraftStyle } from './draftMapShapes';
 import { createDotAnnotation } from './PositionDot';
@@ -20,10 +20,16 @@ const MAX_MOUNTED_SHAPE_COUNT = 2_000;
 function useDraftMapShapes(): MapShape[] {
   const draft = useEditorState((state) => state.draft);
   const draftShape = useEditorState((state) => state.draftShape);
+  const detachedSegment = useEditorState((state) => state.detachedSegment);
   const style = useDraftStyle(draft?.kind ?? 'polygon');
   return useMemo(
-    () => (draft ? createDraftMapShapes(draft, draftShape, style) : []),
-    [draft, draftShape, style],
+    () => [
+      ...(draft ? createDraftMapShapes(draft, draftShape, style) : []),
+      ...(detachedSegment
+        ? createDraftMapShapes({ kind: 'polyline', segments: [detachedSegment] }, null, style)
+        : []),
+    ],
+    [draft, draftShape, detachedSegment, style],
   );
 }
 
@@ -31,7 +37,7 @@ function useDraftMapShapes(): MapShape[] {
 export function useMapContent(): { shapes: MapShape[]; annotations: MapAnnotation[] } {
   const scene = useScene();
   const viewport = useCameraState((state) => state.settledViewport);
-  const selectedId = useEditorState(getSelectedId);
+  const isShapeSelected = useEditorState((state) => getSelectedShape(state) !== null);
   const selectedMarker = useEditorState(getSelectedMarker);
   const locationFix = useEditorState((state) => state.locationFix);
   const searchedPosition = useEditorState((state) => state.searchedPosition);
@@ -45,15 +51,20 @@ export function useMapContent(): { shapes: MapShape[]; annotations: MapAnnotatio
     return pieces ? [...shapes.filter(({ id }) => id !== pieces[0].id), ...pieces] : shapes;
   }, [scene.shapes, pieces]);
 
-  const shownScene = useMemo(() => {
+  const annotatedScene = useMemo(() => {
     // A selected marker shows even when it belongs to a cluster.
     const markers = scene.markers
       .filter(({ id }) => id !== selectedMarker?.id)
       .concat(selectedMarker && !previewMarkerId ? [selectedMarker] : []);
-    return { shapes: sceneShapes, markers, clusters: scene.clusters };
-  }, [scene, sceneShapes, selectedMarker, previewMarkerId]);
+    // Name labels would collide with the side lengths of a selected shape.
+    return { shapes: isShapeSelected ? [] : sceneShapes, markers, clusters: scene.clusters };
+  }, [scene, sceneShapes, selectedMarker, previewMarkerId, isShapeSelected]);
 
-  const featureAnnotations = useSceneAnnotations(shownScene, viewport, selectedId);
+  const featureAnnotations = useSceneAnnotations(
+    annotatedScene,
+    viewport,
+    selectedMarker?.id ?? null,
+  );
 
   return {
     shapes: useMemo(

@@ -65,7 +65,7 @@ export function ContentsActions({ isProjectEmpty }: { isProjectEmpty: boolean })
         />
         <ActionChip
           icon={FileUp}
-          label={t('editor.contents.importFile')}
+          label={t('library.importFile')}
           onPress={() => void pickAndImportFile(projectId)}
         />
       </ScrollView>

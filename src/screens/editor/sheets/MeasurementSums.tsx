@@ -5,23 +5,22 @@ import { Text } from '../../../components/Text';
 import { hasOverlappingPolygons } from '../../../geometry/overlap';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { sumMeasurements } from '../../../model/projectSummary';
-import type { Quantity } from '../../../model/quantity';
+import { getSumUnit, type Quantity } from '../../../model/quantity';
 import type { Shape } from '../../../model/shape';
 import { useSettings } from '../../../stores/settingsStore';
 import { createThemedStyles } from '../../../theme/theme';
 import { MOTION_DURATION_MS, RADII, SPACING } from '../../../theme/tokens';
 
 /** Runs once the sheet has opened, because it can take long in a large project. */
-function useHasOverlap(shapes: Shape[]): boolean {
+function useHasOverlap(polygons: Shape[]): boolean {
   const [hasOverlap, setHasOverlap] = useState(false);
   useEffect(() => {
-    const polygons = shapes.filter(({ kind }) => kind === 'polygon');
     const timer = setTimeout(
       () => setHasOverlap(hasOverlappingPolygons(polygons)),
       MOTION_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [shapes]);
+  }, [polygons]);
   return hasOverlap;
 }
 
@@ -54,20 +53,22 @@ export function MeasurementSums({ shapes }: { shapes: Shape[] }) {
   const styles = useStyles();
   const { areaUnit, lengthUnit } = useSettings((settings) => settings);
   const { areaSumM2, lengthSumM } = useMemo(() => sumMeasurements(shapes), [shapes]);
-  const hasOverlap = useHasOverlap(shapes);
+  const polygons = useMemo(() => shapes.filter(({ kind }) => kind === 'polygon'), [shapes]);
+  const polylines = shapes.filter(({ kind }) => kind === 'polyline');
+  const hasOverlap = useHasOverlap(polygons);
   return (
     <View style={styles.cards}>
       {areaSumM2 > 0 && (
         <SumCard
           label={t('features.sumOfAreas')}
-          quantity={{ baseValue: areaSumM2, unit: areaUnit }}
+          quantity={{ baseValue: areaSumM2, unit: getSumUnit(polygons, areaUnit) }}
           remark={hasOverlap ? t('features.someAreasOverlap') : undefined}
         />
       )}
       {lengthSumM > 0 && (
         <SumCard
           label={t('features.sumOfLengths')}
-          quantity={{ baseValue: lengthSumM, unit: lengthUnit }}
+          quantity={{ baseValue: lengthSumM, unit: getSumUnit(polylines, lengthUnit) }}
         />
       )}
     </View>

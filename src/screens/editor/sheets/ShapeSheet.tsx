@@ -44,11 +44,13 @@ export function ShapeSheet({ shape, ...sheetProps }: EditorSheetProps & { shape:
         <ShapeMeasurementPanel shape={shape} />
         {crossesItself && <Banner message={t('editor.notices.shapeCrossesItself')} />}
         <ShapeTabs shape={shape} tab={tab} onChange={setChosenTab} />
-        {tab === 'note' && <NoteField note={note} />}
-        {tab === 'tools' && <ShapeTools shape={shape} />}
-        {(tab === 'fill' || tab === 'stroke') && (
-          <ShapeStyleControls shape={shape} colorField={`${tab}Color`} />
-        )}
+        <View style={styles.tabContent}>
+          {tab === 'note' && <NoteField note={note} />}
+          {tab === 'tools' && <ShapeTools shape={shape} />}
+          {(tab === 'fill' || tab === 'stroke') && (
+            <ShapeStyleControls shape={shape} colorField={`${tab}Color`} />
+          )}
+        </View>
       </View>
     </Sheet>
   );
@@ -56,4 +58,6 @@ export function ShapeSheet({ shape, ...sheetProps }: EditorSheetProps & { shape:
 
 const styles = StyleSheet.create({
   sections: { gap: SPACING.sm },
+  // The height of the style controls, so that the sheet does not jump between tabs.
+  tabContent: { minHeight: 134 },
 });
