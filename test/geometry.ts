@@ -5,9 +5,9 @@ import { computePolygonArea } from '../src/geometry/area';
 export const SEEDED = { seed: 20_240_601, numRuns: 200 };
 
 /** GeographicLib on the app's sphere. */
-export const SPHERE = new Geodesic.Geodesic(6_371_008.8, 0);
+const SPHERE = new Geodesic.Geodesic(6_371_008.8, 0);
 
-export const ORIGIN = { lat: 46, lng: 14 };
+const ORIGIN = { lat: 46, lng: 14 };
 
 export function measureWithGeographicLib(points, geodesic = SPHERE) {
   const polygon = geodesic.Polygon(false);
@@ -41,7 +41,7 @@ export function createRectangle(westM, southM, eastM, northM, origin = ORIGIN) {
 }
 
 /** A ring with one point at each of `radiiM`, at equal angles. It never crosses itself. */
-export function createStar(radiiM, origin = ORIGIN) {
+function createStar(radiiM, origin = ORIGIN) {
   const offsets = radiiM.map((radiusM, index) => {
     const angle = (2 * Math.PI * index) / radiiM.length;
     return [radiusM * Math.cos(angle), radiusM * Math.sin(angle)];

@@ -22,7 +22,7 @@ export interface MarkerCluster<T = unknown> {
   count: number;
 }
 
-export interface ClusterGrid<T> {
+interface ClusterGrid<T> {
   add(marker: T): void;
   /** `marker` must have the position with which it was added. */
   remove(marker: T): void;

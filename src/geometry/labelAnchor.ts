@@ -10,7 +10,7 @@ const RELATIVE_PRECISION = 0.02;
 /** The search cost grows with the inverse of the precision, so a sliver gets a coarser one. */
 const MAX_ASPECT_RATIO = 20;
 
-export interface LabelAnchor {
+interface LabelAnchor {
   position: LatLng;
   /** Distance from `position` to the nearest edge. */
   clearanceM: number;

@@ -5,7 +5,7 @@ import type { LatLng, Point } from './types';
 type Paths = readonly (readonly LatLng[])[];
 
 /** Paths on a plane that touches the sphere near them, in metres, with x east and y north. */
-export interface LocalPlane {
+interface LocalPlane {
   paths: Point[][];
   unproject(point: Point): LatLng;
 }

@@ -6,7 +6,7 @@ import type { LatLng, Polygon } from './types';
 
 type Direction = [LatLng, LatLng];
 
-export type SplitRequest =
+type SplitRequest =
   | { method: 'line'; line: LatLng[] }
   | { method: 'equalShares'; direction: Direction; shareCount: number }
   | { method: 'targetArea'; direction: Direction; areaM2: number };
