@@ -1,38 +1,24 @@
 import type { Download, Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import type { LatLng } from '../src/geometry/types';
 import { projectToScreen, type Viewport } from '../src/geometry/viewport';
-import { PALETTE } from '../src/model/palette';
 import { LIGHT_COLORS } from '../src/theme/tokens';
+import { COLOR_FEATURES, EXPECTED_FEATURE_COLORS, readFeatureColors } from '../test/colorProject';
 import { decodePng } from '../test/decodedImage';
 import { createFakeStorage } from '../test/fakes/storage';
-import { buildMarker, buildShape, seedProject } from '../test/seed';
+import { seedProject } from '../test/seed';
 import { expect, openPreview, test, waitForMap } from './support';
 
 const PIXEL_RATIO = 2;
 const PIXELS_PER_DP = 2 * PIXEL_RATIO;
 
 const PROJECT_NAME = 'a/b: #1? 🌾';
-const LINE_START = { lat: 46.0012, lng: 14 };
-const MARKER_POSITION = { lat: 46.0005, lng: 13.9998 };
 
 test.use({ deviceScaleFactor: PIXEL_RATIO });
 
-/** Stores a project with a red polygon, a green line and a blue marker in the preview's database. */
+/** Writes a project with `COLOR_FEATURES` to the preview's database. */
 async function seedPreview(page: Page): Promise<void> {
   const storage = createFakeStorage();
-  await seedProject(storage, {
-    name: PROJECT_NAME,
-    shapes: [
-      buildShape({ fillColor: PALETTE.red, opacity: 1 }),
-      buildShape({
-        kind: 'polyline',
-        points: [LINE_START, { ...LINE_START, lng: 14.001 }],
-        strokeColor: PALETTE.green,
-      }),
-    ],
-    markers: [buildMarker({ ...MARKER_POSITION, color: PALETTE.blue })],
-  });
+  await seedProject(storage, { name: PROJECT_NAME, ...COLOR_FEATURES });
   await openPreview(page);
   await page.evaluate(
     (entries) =>
@@ -71,15 +57,10 @@ async function readImage(download: Download) {
 }
 
 function expectFeaturesAtMapPositions(image: ReturnType<typeof decodePng>, viewport: Viewport) {
-  const getColorAt = (position: LatLng, offsetY = 0) => {
-    const { x, y } = projectToScreen(viewport, position);
-    return image.getColor({ x, y: y + offsetY }, PIXELS_PER_DP);
-  };
-
   expect(image).toMatchObject({ width: 390 * PIXELS_PER_DP, height: 844 * PIXELS_PER_DP });
-  expect(getColorAt({ lat: 46.0009, lng: 14.0001 })).toBe(PALETTE.red);
-  expect(getColorAt({ ...LINE_START, lng: 14.0001 })).toBe(PALETTE.green);
-  expect(getColorAt(MARKER_POSITION, -8)).toBe(PALETTE.blue);
+  expect(
+    readFeatureColors(image, (position) => projectToScreen(viewport, position), PIXELS_PER_DP),
+  ).toEqual(EXPECTED_FEATURE_COLORS);
 }
 
 test('acceptance 9: saving at 2× gives a PNG of twice the screen’s pixel size', async ({

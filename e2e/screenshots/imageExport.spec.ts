@@ -90,3 +90,13 @@ test('export: preview failed', async ({ page, t }) => {
   await page.getByText(t('imageExport.previewFailed')).waitFor();
   await captureState(page, 'export-preview-failed');
 });
+
+test('export: clusters and a long legend, as the editor shows them', async ({ page, t }) => {
+  await openPreview(page, { sample: 'largeProject' });
+  await page.getByText('Large survey').tap();
+  await waitForMap(page);
+  await captureState(page, 'export-clusters-editor');
+  await tapButton(page, t('editor.export'));
+  await tapButton(page, t('imageExport.enlargePreview'));
+  await captureState(page, 'export-clusters');
+});

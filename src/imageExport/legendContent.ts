@@ -1,7 +1,7 @@
 import { hasOverlappingPolygons } from '../geometry/overlap';
 import { getShapeName } from '../i18n/featureNames';
 import { sumMeasurements } from '../model/projectSummary';
-import { getShapeQuantity } from '../model/quantity';
+import { getShapeQuantity, getSumUnit } from '../model/quantity';
 import type { Shape } from '../model/shape';
 import type { ImageRequest } from './imageRequest';
 
@@ -55,7 +55,7 @@ function createSumRows(
 
   const rows: LegendRow[] = [];
   if (needsSum(polygons)) {
-    const unit = findCommonUnit(polygons, units) ?? units.areaUnit;
+    const unit = getSumUnit(polygons, units.areaUnit);
     const value = formatter.formatQuantity({ baseValue: areaSumM2, unit });
     rows.push({ label: t('features.sumOfAreas'), value });
     if (hasOverlappingPolygons(polygons)) {
@@ -63,15 +63,9 @@ function createSumRows(
     }
   }
   if (needsSum(polylines)) {
-    const unit = findCommonUnit(polylines, units) ?? units.lengthUnit;
+    const unit = getSumUnit(polylines, units.lengthUnit);
     const value = formatter.formatQuantity({ baseValue: lengthSumM, unit });
     rows.push({ label: t('features.sumOfLengths'), value });
   }
   return rows;
-}
-
-/** Returns the unit in which all of `shapes` are shown, or null if their units differ. */
-function findCommonUnit(shapes: Shape[], units: Localization['units']) {
-  const { unit } = getShapeQuantity(shapes[0], units);
-  return shapes.every((shape) => getShapeQuantity(shape, units).unit === unit) ? unit : null;
 }

@@ -11,6 +11,18 @@ import { ShapeLabel } from './ShapeLabel';
 
 const Z_INDEXES = { label: 1, pin: 2, cluster: 3, selectedPin: 4 };
 
+const unselectedPins = new WeakMap<Marker, MapAnnotation>();
+
+/** Several hundred pins can be mounted, so an edit must not rebuild the unchanged ones. */
+export function getPinAnnotation(marker: Marker, isSelected: boolean): MapAnnotation {
+  if (isSelected) {
+    return createPinAnnotation(marker, true);
+  }
+  const annotation = unselectedPins.get(marker) ?? createPinAnnotation(marker, false);
+  unselectedPins.set(marker, annotation);
+  return annotation;
+}
+
 export function createPinAnnotation(marker: Marker, isSelected: boolean): MapAnnotation {
   const { id, lat, lng, color, icon } = marker;
   return {
@@ -23,7 +35,7 @@ export function createPinAnnotation(marker: Marker, isSelected: boolean): MapAnn
   };
 }
 
-export function createClusterAnnotation(cluster: MarkerCluster<Marker>): MapAnnotation {
+export function createClusterAnnotation(cluster: MarkerCluster): MapAnnotation {
   const { key, position, count } = cluster;
   return {
     key: ['cluster', key, position.lat, position.lng, count].join(':'),

@@ -5,13 +5,13 @@ import { useFormatter } from '../../i18n/useFormatter';
 import type { MapAnnotation } from '../../services/map';
 import { useSettings } from '../../stores/settingsStore';
 import { createLabelLayout } from '../../theme/mapFeatures/labelLayout';
-import { createClusterAnnotation, createLabelAnnotation, createPinAnnotation } from './annotations';
+import { createClusterAnnotation, createLabelAnnotation, getPinAnnotation } from './annotations';
 
 /** Returns the labels, pins and clusters of `scene`. An unchanged one keeps its identity. */
 export function useSceneAnnotations(
   scene: Scene,
   viewport: Viewport,
-  selectedFeatureId: string | null,
+  selectedMarkerId: string | null,
 ): MapAnnotation[] {
   const formatter = useFormatter();
   const areaUnit = useSettings((settings) => settings.areaUnit);
@@ -25,16 +25,11 @@ export function useSceneAnnotations(
   return useMemo(
     () =>
       stabilizeAnnotations([
-        // Filtered after the layout, so that a selection does not move the other labels.
-        ...layOutLabels(scene, viewport)
-          .filter((label) => label.shapeId !== selectedFeatureId)
-          .map(createLabelAnnotation),
-        ...scene.markers.map((marker) =>
-          createPinAnnotation(marker, marker.id === selectedFeatureId),
-        ),
+        ...layOutLabels(scene, viewport).map(createLabelAnnotation),
+        ...scene.markers.map((marker) => getPinAnnotation(marker, marker.id === selectedMarkerId)),
         ...scene.clusters.map(createClusterAnnotation),
       ]),
-    [stabilizeAnnotations, layOutLabels, scene, viewport, selectedFeatureId],
+    [stabilizeAnnotations, layOutLabels, scene, viewport, selectedMarkerId],
   );
 }
 

@@ -13,7 +13,11 @@ const OFFLINE_WARNING = 'You are offline. The image may be incomplete.';
 const INCOMPLETE_WARNING = 'Parts of the map did not load. The image may be incomplete.';
 const UNAVAILABLE_WARNING = 'The map did not load, so the image has a plain background.';
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  // A preview may still be rendering, and must not update the screen after the test.
+  screen.unmount();
+  jest.useRealTimers();
+});
 
 /** Opens Export on fake timers. `mapOptions` apply to its map, but not to the editor's. */
 async function startCapture(mapOptions, projectFields = {}) {
@@ -96,7 +100,7 @@ it('captures again on a retry', async () => {
   await screen.findByText(UNAVAILABLE_WARNING);
   MapView.options.snapshot = 'succeeds';
 
-  await pressButton('Try again');
+  await pressButton('Reload');
 
   await screen.findByRole('button', { name: 'Share', disabled: false });
   expect(screen.queryByText(UNAVAILABLE_WARNING)).toBeNull();

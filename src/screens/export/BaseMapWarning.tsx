@@ -28,7 +28,7 @@ export function BaseMapWarning({ status, onRetry, onUsePlain }: BaseMapWarningPr
   return (
     <Banner
       message={t(`imageExport.warnings.${status}`)}
-      action={{ label: t('common.retry'), onPress: onRetry }}
+      action={{ label: t('imageExport.reloadMap'), onPress: onRetry }}
     />
   );
 }

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  saveButton: { flexGrow: 1, minWidth: '54%', maxWidth: '100%' },
-  shareButton: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
+  saveButton: { flexGrow: 1, minWidth: '50%', maxWidth: '100%' },
+  shareButton: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
 });

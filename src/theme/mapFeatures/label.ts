@@ -17,7 +17,7 @@ export const LABEL_LINE_HEIGHT = 15;
 const FONT_SIZE = 12;
 const MAX_TEXT_WIDTH = 140;
 
-export interface LabelLine {
+interface LabelLine {
   text: string;
   font: MapFont;
 }

@@ -1,4 +1,4 @@
-import { getPathBounds } from '../../geometry/bounds';
+import { getShapeBounds } from '../../editor/featureBounds';
 import { findLabelAnchor, findPathMidpoint } from '../../geometry/labelAnchor';
 import { projectToWorld } from '../../geometry/mercator';
 import type { LatLng, Size } from '../../geometry/types';
@@ -61,7 +61,7 @@ function getClearRadius(shape: Shape, viewport: Viewport): number {
 
 /** Returns the longer side of the bounding box of `shape`, in dp. */
 function getScreenExtent(shape: Shape, { worldSize }: Viewport): number {
-  const { south, west, north, east } = getPathBounds(shape.points);
+  const { south, west, north, east } = getShapeBounds(shape);
   const topLeft = projectToWorld({ lat: north, lng: west });
   const bottomRight = projectToWorld({ lat: south, lng: east });
   return Math.max(bottomRight.x - topLeft.x, bottomRight.y - topLeft.y) * worldSize;

@@ -6,12 +6,12 @@ import { createGlyphLayer } from './glyph';
 import { createAnchoredRect, type ScreenRect } from './screenRect';
 
 /** Includes the outline and the shadow. */
-export const PIN_SIZE: Size = { width: 40, height: 48 };
+const PIN_SIZE: Size = { width: 40, height: 48 };
 
 /** The tip, as fractions of `PIN_SIZE`. */
 export const PIN_ANCHOR: Point = { x: 0.5, y: 43 / PIN_SIZE.height };
 
-export const SELECTED_PIN_SCALE = 1.25;
+const SELECTED_PIN_SCALE = 1.25;
 
 const BODY_PATH = 'M20 42C14.5 36.4 4 29.4 4 19a16 16 0 0 1 32 0c0 10.4-10.5 17.4-16 23Z';
 const GLYPH_CENTER: Point = { x: 20, y: 19 };
