@@ -65,6 +65,15 @@ test('a tap outside the name dialog keeps the typed text', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Olive grove');
 });
 
+test('a dialog that opens from a menu focuses its field', async ({ page }) => {
+  await openPreview(page, { sample: 'projects' });
+  await page.getByRole('button', { name: 'Options for Hillside farm' }).tap();
+
+  await page.getByRole('button', { name: 'Rename' }).tap();
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+});
+
 test('Android Back closes a menu and stays on the screen', async ({ page }) => {
   await openPreview(page);
   await page.getByRole('button', { name: 'Settings' }).tap();

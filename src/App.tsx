@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { SaveFailureNotifier } from './components/SaveFailureNotifier';
-import { ToastHost } from './components/toast';
 import { LocaleProvider } from './i18n/LocaleProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import { ServicesContext, type Services } from './services/services';
@@ -43,7 +42,6 @@ function LocalizedApp() {
       <ErrorBoundary>
         <AppNavigator />
       </ErrorBoundary>
-      <ToastHost />
       <SaveFailureNotifier />
     </LocaleProvider>
   );

@@ -11,7 +11,7 @@ import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ActionMenuItem {
+interface ActionMenuItem {
   label: string;
   /** A second line below the label. */
   description?: string;

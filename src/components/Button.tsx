@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 6,
     borderRadius: RADII.sheet,
   },
   pressed: { opacity: 0.8, transform: [{ scale: 0.98 }] },

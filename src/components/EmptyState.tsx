@@ -12,6 +12,8 @@ interface EmptyStateProps {
   tone?: Tone;
   /** A picture to show instead of `icon`. */
   illustration?: ReactNode;
+  /** Small print at the bottom. */
+  footnote?: string;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
@@ -23,27 +25,36 @@ export function EmptyState({
   icon,
   tone,
   illustration,
+  footnote,
   children,
 }: EmptyStateProps) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={72} />)}
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading" style={styles.centered}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text color="textSecondary" style={styles.centered}>
-            {message}
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+      <View style={styles.content}>
+        {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={72} />)}
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading" style={styles.centered}>
+            {title}
           </Text>
-        )}
+          {message !== undefined && (
+            <Text color="textSecondary" style={styles.centered}>
+              {message}
+            </Text>
+          )}
+        </View>
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
+      {footnote !== undefined && (
+        <Text variant="caption" color="textSecondary" style={[styles.centered, styles.footnote]}>
+          {footnote}
+        </Text>
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -53,5 +64,6 @@ const styles = StyleSheet.create({
   },
   texts: { width: '100%', maxWidth: 340, gap: SPACING.sm },
   centered: { textAlign: 'center' },
+  footnote: { paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.md },
   actions: { width: '100%', maxWidth: 280, gap: SPACING.xs },
 });

@@ -84,7 +84,7 @@ export function ListRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {
-    minHeight: 54,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

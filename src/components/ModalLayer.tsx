@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useTheme } from '../theme/theme';
 import { MOTION_DURATION_MS } from '../theme/tokens';
-import { IsInSheetContext } from './TextInput';
+import { IsInSheetContext, IsWindowShownContext } from './TextInput';
 
 interface ModalLayerProps {
   /** Android Back, or a screen reader's escape gesture. */
@@ -23,6 +23,7 @@ interface ModalLayerProps {
 export function ModalLayer({ onRequestClose, onBackdropPress, children }: ModalLayerProps) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const [isModalShown, setIsModalShown] = useState(false);
 
   const content = (
     <View
@@ -52,9 +53,10 @@ export function ModalLayer({ onRequestClose, onBackdropPress, children }: ModalL
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={() => setIsModalShown(true)}
       onRequestClose={onRequestClose}
     >
-      {content}
+      <IsWindowShownContext value={isModalShown}>{content}</IsWindowShownContext>
     </Modal>
   );
 }

@@ -12,6 +12,7 @@ interface TextProps extends NativeTextProps {
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.3,
+  heading: 1.3,
   label: 1.3,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;

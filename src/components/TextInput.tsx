@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
@@ -22,12 +22,16 @@ export interface TextInputProps extends NativeTextInputProps {
 /** A sheet rises above the keyboard only for its own kind of input. */
 export const IsInSheetContext = createContext(false);
 
+/** False until an enclosing modal window is shown. Focus before that opens no keyboard on Android. */
+export const IsWindowShownContext = createContext(true);
+
 /** A themed input without a frame. */
 export function TextInput({
   onChangeText,
   maxLength,
   variant = 'body',
   isInSheet,
+  autoFocus,
   style,
   ...props
 }: TextInputProps) {
@@ -35,8 +39,22 @@ export function TextInput({
   const { lineHeight, ...font } = useTypography()[variant];
   const hasEnclosingSheet = useContext(IsInSheetContext);
   const Input = (isInSheet ?? hasEnclosingSheet) ? BottomSheetTextInput : NativeTextInput;
+  const inputRef = useRef<NativeTextInput | null | undefined>(null);
+  const isWindowShown = useContext(IsWindowShownContext);
+  const takesFocus = autoFocus && isWindowShown;
+
+  useEffect(() => {
+    if (takesFocus) {
+      inputRef.current?.focus();
+    }
+  }, [takesFocus]);
+
   return (
     <Input
+      ref={(input: NativeTextInput | null | undefined) => {
+        inputRef.current = input;
+      }}
+      autoFocus={takesFocus}
       onChangeText={(text) =>
         onChangeText(maxLength === undefined ? text : truncateText(text, maxLength))
       }

@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ToastHost } from '../components/toast';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
@@ -20,14 +21,20 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export function AppNavigator() {
   const { colors, isDark } = useTheme();
+  const [isEditorOnTop, setIsEditorOnTop] = useState(false);
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onStateChange={(state) => setIsEditorOnTop(state?.routes[state.index].name === 'Editor')}
+    >
       <ScreenStack />
+      <ToastHost position={isEditorOnTop ? 'top' : 'bottom'} />
     </NavigationContainer>
   );
 }

@@ -13,6 +13,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   onOverlay: ['overlay'],
   onOverlaySecondary: ['overlay'],
   overlayAccent: ['overlay'],
+  inversePrimary: ['text'],
 };
 
 /** Relative luminance as WCAG 2 defines it. */

@@ -18,11 +18,13 @@ export const LIGHT_COLORS = {
   dangerContainer: '#FBE9E7',
   warningContainer: '#FFF3D6',
   onWarningContainer: '#6B4A00',
-  /** Dark in both themes: toasts and the measurement chip. */
+  /** Dark in both themes: the measurement chip and labels over the map. */
   overlay: '#17211B',
   onOverlay: '#FFFFFF',
   onOverlaySecondary: '#B9C4BC',
   overlayAccent: '#6FD39B',
+  /** The accent on a toast, whose background is `text`. */
+  inversePrimary: '#6FD39B',
   scrim: '#0F151280',
 };
 
@@ -51,6 +53,7 @@ export const DARK_COLORS: Colors = {
   onOverlay: '#EDF2EE',
   onOverlaySecondary: '#B9C4BC',
   overlayAccent: '#6FD39B',
+  inversePrimary: '#1F6B45',
   scrim: '#000000A6',
 };
 

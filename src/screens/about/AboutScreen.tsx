@@ -30,13 +30,13 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
     <Screen title={t('settings.about.title')}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.identity}>
-          <Logo size={72} />
-          <Text variant="heading" style={styles.appName}>
-            {displayName}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t('settings.about.version', { version })}
-          </Text>
+          <Logo size={56} />
+          <View>
+            <Text variant="heading">{displayName}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t('settings.about.version', { version })}
+            </Text>
+          </View>
         </View>
         <ListGroup>
           {TOPICS.map(({ name, icon }) => (
@@ -67,9 +67,8 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, padding: SPACING.lg },
-  identity: { alignItems: 'center', paddingBottom: SPACING.xs },
-  appName: { marginTop: SPACING.md },
+  content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: SPACING.xs },
   topic: { gap: SPACING.sm, padding: 14 },
   topicHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   topicTitle: { flex: 1 },

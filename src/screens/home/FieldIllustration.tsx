@@ -10,7 +10,7 @@ const WIDTH = 264;
 const HEIGHT = 220;
 
 /** The window height that the rest of the welcome screen needs. */
-const RESERVED_HEIGHT = 480;
+const RESERVED_HEIGHT = 450;
 const MIN_HEIGHT = 100;
 
 const LIGHT_LANDSCAPE = {

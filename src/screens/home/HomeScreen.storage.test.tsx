@@ -97,7 +97,7 @@ describe('after a failed write', () => {
   });
 
   test('a toast is shown and announced', () => {
-    const message = 'Your change was not saved. Your phone may be full.';
+    const message = 'Change not saved. Your phone may be full.';
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message);

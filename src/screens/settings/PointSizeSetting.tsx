@@ -39,7 +39,9 @@ export function PointSizeSetting() {
 
 function HandleSample({ diameter }: { diameter: number }) {
   const styles = useStyles();
-  return <View style={[styles.handle, { width: diameter, height: diameter }]} />;
+  // Equal heights keep the labels in line when they wrap below the samples.
+  const marginVertical = (POINT_DIAMETERS.large - diameter) / 2;
+  return <View style={[styles.handle, { width: diameter, height: diameter, marginVertical }]} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
