@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeStorage } from './fakes/storage';
-import { flushPromises, renderApp } from './renderApp';
-import { buildShape, seedProject } from './seed';
+import { openEditor } from './editorDriver';
+import { flushPromises } from './renderApp';
+import { buildShape } from './seed';
 
 /** Opens a seeded project in the editor. `overrides` replaces some of the fake services. */
 export async function openProjectForExport(projectFields = {}, overrides = {}) {
-  const storage = createFakeStorage();
-  const project = await seedProject(storage, { shapes: [buildShape()], ...projectFields });
-  const { services } = await renderApp({ storage, ...overrides });
-  fireEvent.press(await screen.findByText(project.name));
-  await screen.findByRole('button', { name: 'Export' });
+  const { services } = await openEditor({ shapes: [buildShape()], ...projectFields }, overrides);
   return services;
 }
 

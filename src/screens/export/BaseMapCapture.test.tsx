@@ -13,11 +13,7 @@ const OFFLINE_WARNING = 'You are offline. The image may be incomplete.';
 const INCOMPLETE_WARNING = 'Parts of the map did not load. The image may be incomplete.';
 const UNAVAILABLE_WARNING = 'The map did not load, so the image has a plain background.';
 
-afterEach(() => {
-  // A preview may still be rendering, and must not update the screen after the test.
-  screen.unmount();
-  jest.useRealTimers();
-});
+afterEach(() => jest.useRealTimers());
 
 /** Opens Export on fake timers. `mapOptions` apply to its map, but not to the editor's. */
 async function startCapture(mapOptions, projectFields = {}) {
@@ -29,6 +25,9 @@ async function startCapture(mapOptions, projectFields = {}) {
   await advanceTime(100);
   return services;
 }
+
+const waitForCurrentPreview = () =>
+  screen.findByRole('button', { name: 'Enlarge the preview', disabled: false });
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
@@ -80,6 +79,7 @@ it('drops the warning when the tiles arrive late', async () => {
   act(() => MapView.current.props.onTilesLoad());
 
   await waitForElementToBeRemoved(() => screen.queryByText(INCOMPLETE_WARNING));
+  await waitForCurrentPreview();
 });
 
 it.each([
@@ -102,7 +102,7 @@ it('captures again on a retry', async () => {
 
   await pressButton('Reload');
 
-  await screen.findByRole('button', { name: 'Share', disabled: false });
+  await waitForCurrentPreview();
   expect(screen.queryByText(UNAVAILABLE_WARNING)).toBeNull();
 });
 
@@ -133,6 +133,7 @@ describe('offline', () => {
     await openOffline();
 
     await pressButton('Use Plain');
+    await waitForCurrentPreview();
 
     expect(screen.getByRole('radio', { name: 'Plain' })).toBeChecked();
     expect(screen.queryByText(OFFLINE_WARNING)).toBeNull();
@@ -144,5 +145,6 @@ describe('offline', () => {
     await network.setOffline(false);
 
     await waitForElementToBeRemoved(() => screen.queryByText(/may be incomplete/));
+    await waitForCurrentPreview();
   });
 });
