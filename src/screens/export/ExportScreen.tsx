@@ -6,6 +6,7 @@ import { DataExportSheet } from '../../components/DataExportSheet';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { NO_PADDING } from '../../geometry/camera';
 import type { Camera } from '../../geometry/types';
 import { createViewport } from '../../geometry/viewport';
 import type { Project } from '../../model/project';
@@ -25,7 +26,6 @@ import { useImageRequest } from './useImageRequest';
 import { usePreviewImage, type PreviewImage } from './usePreviewImage';
 
 const DEFAULT_OPTIONS: ImageOptions = { scale: 2, background: 'map', hasLegend: true };
-const NO_PADDING = { top: 0, bottom: 0 };
 
 export function ExportScreen({ route }: ScreenProps<'Export'>) {
   const project = useProject(route.params.projectId);
