@@ -73,9 +73,6 @@ function detectTextFormat(bytes: Uint8Array, head: string): 'kml' | 'gpx' | 'geo
     const code = rootName === undefined ? 'truncatedFile' : 'unknownFormat';
     throw new FileError(code, `The XML root element is ${rootName ?? 'missing'}.`);
   }
-  if (head.includes('\0') || /^(%PDF|\[\s*[[{\]])/.test(head)) {
-    throw new FileError('unknownFormat', 'The file is binary or a JSON array.');
-  }
   return 'csv';
 }
 

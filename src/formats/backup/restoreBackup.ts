@@ -12,8 +12,6 @@ const MAX_ORIGINAL_ID_LENGTH = 40;
 interface RestoreTarget {
   folders: readonly Folder[];
   projects: Iterable<Project>;
-  /** An id that is missing from `projects` may then belong to an unreadable record. */
-  hasUnreadableRecords: boolean;
   readProjectContent(projectId: string): Promise<BackupContent>;
   /** Must add everything or nothing. */
   addProjects(addition: Backup): Promise<void>;
@@ -66,7 +64,7 @@ export async function restoreBackup(
         yield assignProject(item, createCopyId(id), target.createCopyName(name));
       } else {
         counts.addedProjects++;
-        yield assignProject(item, target.hasUnreadableRecords ? createCopyId(id) : id, name);
+        yield assignProject(item, id, name);
       }
     }
   }

@@ -7,6 +7,9 @@ import type { Task } from '../task';
 import { parseAngleCell, parsePositionCell, readTextCell } from './csvCells';
 import { CSV_DELIMITERS, findCsvHeader, type CsvHeader } from './csvHeader';
 
+/** Binary data, a PDF, or JSON that is not one object. */
+const NON_TABLE_PATTERN = /\0|^%PDF|^\s*[[{]\s*[[{"]/m;
+
 const CHUNK_LENGTH = 64 * 1024;
 /** Papa Parse rescans an unfinished row with each chunk, which is quadratic in the row's length. */
 const MAX_ROW_LENGTH = 4 * 1024 * 1024;
@@ -15,7 +18,8 @@ export async function readCsv(text: string, task: Task): Promise<SourceDocument>
   const head = text.slice(0, CHUNK_LENGTH);
   const header = findCsvHeader(head);
   if (!header) {
-    const isTable = CSV_DELIMITERS.some((delimiter) => head.includes(delimiter));
+    const isTable =
+      CSV_DELIMITERS.some((delimiter) => head.includes(delimiter)) && !NON_TABLE_PATTERN.test(head);
     throw new FileError(
       isTable ? 'noCoordinateColumns' : 'unknownFormat',
       'No row names a latitude column and a longitude column.',

@@ -50,11 +50,11 @@ export async function decodeText(
     const decoder = new TextDecoder(encoding, { fatal });
     const chunks: string[] = [];
     for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
-      const chunk = bytes.subarray(start, start + CHUNK_BYTE_COUNT);
-      chunks.push(decoder.decode(chunk, { stream: true }));
+      const end = start + CHUNK_BYTE_COUNT;
+      const chunk = bytes.subarray(start, end);
+      chunks.push(decoder.decode(chunk, { stream: end < bytes.length }));
       await task.reportProgress(start / bytes.length);
     }
-    chunks.push(decoder.decode());
     return chunks;
   }
 

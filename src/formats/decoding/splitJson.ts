@@ -11,15 +11,22 @@ interface SplitJson {
   loadElement(element: unknown): unknown;
 }
 
+const STRING_OR_NON_FINITE_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"?|NaN|-?Infinity/g;
 const BRACES_PER_PROGRESS_REPORT = 2_000;
 
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+function replaceNonFiniteNumbers(text: string): string {
+  return text.replace(STRING_OR_NON_FINITE_PATTERN, (token) => (token[0] === '"' ? token : 'null'));
+}
+
 export function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    // Python writes a missing number as NaN, which JSON does not allow.
+    const hasNonFiniteNumbers = text.includes('NaN') || text.includes('Infinity');
+    return JSON.parse(hasNonFiniteNumbers ? replaceNonFiniteNumbers(text) : text);
   } catch (error) {
     throw new FileError('damagedFile', `Invalid JSON: ${String(error)}`);
   }

@@ -84,22 +84,23 @@ function readGeometries(
     paths: toArray(rings).map(readPath),
   });
 
-  switch (value.type) {
-    case 'Feature':
-      return readGeometries(value.geometry, convertPosition);
-    case 'GeometryCollection':
+  if (value.geometry) {
+    return readGeometries(value.geometry, convertPosition);
+  }
+  switch (typeof value.type === 'string' && value.type.toLowerCase()) {
+    case 'geometrycollection':
       return toArray(value.geometries).flatMap((member) => readGeometries(member, convertPosition));
-    case 'Point':
+    case 'point':
       return [{ kind: 'point', paths: [readPath([value.coordinates])] }];
-    case 'MultiPoint':
+    case 'multipoint':
       return [{ kind: 'point', paths: [readPath(value.coordinates)] }];
-    case 'LineString':
+    case 'linestring':
       return [readLine(value.coordinates)];
-    case 'MultiLineString':
+    case 'multilinestring':
       return toArray(value.coordinates).map(readLine);
-    case 'Polygon':
+    case 'polygon':
       return [readPolygon(value.coordinates)];
-    case 'MultiPolygon':
+    case 'multipolygon':
       return toArray(value.coordinates).map(readPolygon);
     default:
       return [];

@@ -21,12 +21,11 @@ export async function restoreFile(
 ): Promise<RestoreCounts> {
   const bytes = await readExternalFile(files, file, MAX_BACKUP_MB);
   const { restoreBackup } = await import('../../formats');
-  const { folders, projects, unreadableRecordCount } = await getLoadedLibrary(stores);
+  const { folders, projects } = await getLoadedLibrary(stores);
   const maxNameLength = MAX_PROJECT_NAME_LENGTH - formatCopyName('').length;
   const target = {
     folders,
     projects: projects.values(),
-    hasUnreadableRecords: unreadableRecordCount > 0,
     readProjectContent: stores.libraryActions.readProjectContent,
     addProjects: stores.libraryActions.addProjects,
     createCopyName: (name: string) => formatCopyName(truncateText(name, maxNameLength)),
