@@ -16,8 +16,8 @@ const MAX_TEXT_LENGTH = 4 * MAX_NOTE_LENGTH;
 export function parseDescription(description: string): string {
   if (TAG_PATTERN.test(description)) {
     return extractText(description, (text) => text.replace(/\s+/g, ' '))
-      .replace(/ *\n\s*/g, '\n')
-      .replace(/ {2,}/g, ' ');
+      .replace(/ {2,}/g, ' ')
+      .replace(/ ?\n\s*/g, '\n');
   }
   return ENTITY_PATTERN.test(description) ? extractText(description, (text) => text) : description;
 }

@@ -10,8 +10,6 @@ interface FileTaskSummaryProps {
   title: string;
   message: string;
   isWarning?: boolean;
-  /** A picture to show instead of the icon. */
-  illustration?: ReactNode;
   /** Stays visible below the scrolling content. */
   button: ReactNode;
   children: ReactNode;
@@ -21,7 +19,6 @@ export function FileTaskSummary({
   title,
   message,
   isWarning = false,
-  illustration,
   button,
   children,
 }: FileTaskSummaryProps) {
@@ -30,13 +27,11 @@ export function FileTaskSummary({
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          {illustration ?? (
-            <IconTile
-              icon={isWarning ? TriangleAlert : Check}
-              tone={isWarning ? 'warning' : 'primary'}
-              size={72}
-            />
-          )}
+          <IconTile
+            icon={isWarning ? TriangleAlert : Check}
+            tone={isWarning ? 'warning' : 'primary'}
+            size={72}
+          />
           <Text role="heading" variant="heading" style={[styles.centered, styles.title]}>
             {title}
           </Text>

@@ -8,7 +8,7 @@ import { parseAngleCell, parsePositionCell, readTextCell } from './csvCells';
 import { CSV_DELIMITERS, findCsvHeader, type CsvHeader } from './csvHeader';
 
 /** Binary data, a PDF, or JSON that is not one object. */
-const NON_TABLE_PATTERN = /\0|^%PDF|^\s*[[{]\s*[[{"]/m;
+const NON_TABLE_PATTERN = /\0|^%PDF|^[[{]\s*[[{"]/m;
 
 const CHUNK_LENGTH = 64 * 1024;
 /** Papa Parse rescans an unfinished row with each chunk, which is quadratic in the row's length. */

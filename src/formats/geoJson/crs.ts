@@ -24,7 +24,7 @@ const MAX_CRS_NAME_LENGTH = 60;
 /** Takes the `crs` member of the 2008 GeoJSON specification. */
 export function createPositionConverter(crs: unknown): PositionConverter {
   const name = getCrsName(crs);
-  const digits = /(?:EPSG|ESRI)(?:.*\D)?(\d+)\/?$/i.exec(name)?.[1];
+  const digits = /(?:EPSG|ESRI)\b.*?(\d{4,})/i.exec(name)?.[1];
   const code = Number(digits);
   if (/(CRS|WGS)[: ]?84h?$/i.test(name) || GEOGRAPHIC_CODES.includes(code)) {
     return createWrappedPosition;

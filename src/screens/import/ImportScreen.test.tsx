@@ -66,7 +66,8 @@ test('"Open with" imports a file without a name under the title of the document'
 
 test('the summary names what was left out and shortened, and why', async () => {
   await importFromHome('a.csv', `name,lat,lon\n${'x'.repeat(61)},46,14\nLost gate,,`);
-  await screen.findByText('Missing or invalid coordinates');
+  await screen.findByText('Imported with changes');
+  expect(screen.getByText('Missing or invalid coordinates')).toBeOnTheScreen();
   expect(screen.getByText('Lost gate')).toBeOnTheScreen();
   expect(screen.getByText('They had more than 60 characters.')).toBeOnTheScreen();
 });

@@ -62,11 +62,14 @@ export function ImportSummary({ result, button }: { result: ImportResult; button
     subtitle: t(`files.adjusted.${key}.reason`, values),
     count: adjustmentCounts[key],
   }));
+  // On a small screen the lists of losses are below the fold, so the title announces them.
+  const hasLosses = [...skippedRows, ...adjustedRows].some(({ count }) => count > 0);
+  const doneKey = hasLosses ? 'files.import.doneWithChanges' : 'files.import.done';
 
   return (
     <FileTaskSummary
       isWarning={!project}
-      title={t(project ? 'files.import.done' : 'files.import.nothingUsable')}
+      title={t(project ? doneKey : 'files.import.nothingUsable')}
       message={
         project ? t('files.import.addedTo', { name: project.name }) : t('files.import.allSkipped')
       }
