@@ -83,6 +83,7 @@ describe('refusals', () => {
     ['a zipped shapefile', createZip({ 'fields.shp': '' }), 'shapefile'],
     ['a backup', createZip({ 'acreline-backup.json': '{}' }), 'backupFile'],
     ['deep XML', `<kml>${'<Folder>'.repeat(100_000)}`, 'nestingTooDeep'],
+    ['JSON with millions of strings in a row', `{"a":[${'"",'.repeat(1e7)}1]}`, 'damagedFile'],
     ['deep JSON', '{"a":'.repeat(100_000), 'nestingTooDeep'],
   ])('%s is refused', async (_name, content, code) => {
     await expect(parseContent(content)).rejects.toMatchObject({ name: 'FileError', code });

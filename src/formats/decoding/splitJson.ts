@@ -18,6 +18,15 @@ export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+function advancePattern(pattern: RegExp, text: string): boolean {
+  try {
+    return pattern.test(text);
+  } catch (error) {
+    // Millions of strings or escapes between two braces overflow the regular expression's stack.
+    throw new FileError('damagedFile', `Cannot scan the JSON text: ${String(error)}`);
+  }
+}
+
 function replaceNonFiniteNumbers(text: string): string {
   return text.replace(STRING_OR_NON_FINITE_PATTERN, (token) => (token[0] === '"' ? token : 'null'));
 }
@@ -45,7 +54,7 @@ export async function splitJson(text: string, task: Task): Promise<SplitJson> {
   let elementStart: number | null = null;
   let depth = 0;
 
-  for (let braceCount = 1; bracePattern.test(text); braceCount++) {
+  for (let braceCount = 1; advancePattern(bracePattern, text); braceCount++) {
     const end = bracePattern.lastIndex;
     if (text[end - 1] === '{') {
       checkLimit('nestingTooDeep', ++depth, MAX_NESTING_DEPTH);
