@@ -24,3 +24,18 @@ window.addEventListener(
   },
   { capture: true },
 );
+
+// Chromium follows a long touch with a click, which would land on the menu that it has opened.
+const LONG_PRESS_MS = 500;
+let touchStartTimestamp = 0;
+window.addEventListener('touchstart', ({ timeStamp }) => (touchStartTimestamp = timeStamp), true);
+window.addEventListener(
+  'touchend',
+  (event) => {
+    const isLongPress = event.timeStamp - touchStartTimestamp >= LONG_PRESS_MS;
+    if (isLongPress && event.cancelable && document.querySelector('[data-testid=action-menu]')) {
+      event.preventDefault();
+    }
+  },
+  true,
+);

@@ -5,16 +5,11 @@ import { DEFAULT_SHAPE_STYLES } from '../src/model/shape';
 import { measureShape } from '../src/model/shapeGeometry';
 import { createStores } from '../src/stores/createStores';
 import { createFakeStorage } from './fakes/storage';
+import { PLOT_A } from './plotA';
 
 const PROJECT_ID = 'project';
 
-/** 8,588.92 m², with a perimeter of 376.87 m. */
-export const PLOT_A = [
-  { lat: 46, lng: 14 },
-  { lat: 46, lng: 14.001 },
-  { lat: 46.001, lng: 14.001 },
-  { lat: 46.001, lng: 14 },
-];
+export { PLOT_A };
 
 /** Shows Plot A at about 186 x 268 dp. */
 export const PLOT_A_CAMERA = { lat: 46.0005, lng: 14.0005, zoom: 18 };

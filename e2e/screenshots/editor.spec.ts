@@ -103,6 +103,8 @@ test('selecting', async ({ page, t }) => {
   await dragThrough(page, [start, { x: start.x - 30, y: start.y + 10 }], { shouldLift: false });
   await captureState(page, 'editor-dragging');
   await liftFingers(page);
+  await editor.lowerSheet();
+  await captureState(page, 'editor-shape-sheet-lowered');
   await editor.press('common.delete');
   await captureState(page, 'editor-deleted');
 });
@@ -113,6 +115,7 @@ test('markers and lines', async ({ page, t }) => {
   await editor.choose('editor.modes.marker');
   await captureState(page, 'editor-marker-mode');
   await tapAt(page, scalePath(page, [[0.2, 0.35]])[0]);
+  await editor.waitUntilSettled();
   await editor.choose('common.colors.teal');
   await editor.choose('features.icons.camp');
   await editor.press('editor.addName');

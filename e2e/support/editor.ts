@@ -2,10 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 import type { Scenario } from '../../dev/scenario';
 import type { LatLng, Point } from '../../src/geometry/types';
 import { getMetersPerDp, projectToScreen } from '../../src/geometry/viewport';
+import type { Translate } from './fixtures';
 import { expect, openPreview, waitForAnimations, waitForMap } from './index';
-import { dragThrough, tapAt } from './touch';
-
-type Translate = (key: string, values?: Record<string, unknown>) => string;
+import { dragThrough, liftFingers, tapAt } from './touch';
 
 /** Drives the editor by touch, in the language of `t`. */
 export function createEditorPage(page: Page, t: Translate) {
@@ -70,6 +69,11 @@ export function createEditorPage(page: Page, t: Translate) {
       await this.openProject(name);
     },
 
+    async chooseChipUnit(unit: string) {
+      await page.getByTestId('measurement-chip').getByRole('button').tap();
+      await this.choose(`common.unitNames.${unit}`);
+    },
+
     async openContents() {
       await page.getByRole('button', { name: t('editor.openContents', { name: '' }).trim() }).tap();
       await waitForAnimations(page);
@@ -79,6 +83,20 @@ export function createEditorPage(page: Page, t: Translate) {
       await this.openContents();
       await page.getByTestId('sheet').getByText(name, { exact: true }).tap();
       await waitUntilSettled();
+    },
+
+    /** Swipes the sheet's handle down to the next stop. */
+    async lowerSheet() {
+      const { viewport } = await waitUntilSettled();
+      const { width, height, padding } = viewport.frame;
+      const start = { x: width / 2, y: height - padding.bottom + 10 };
+      await dragThrough(page, [start, { ...start, y: height - 160 }], {
+        stepDp: 10,
+        shouldLift: false,
+      });
+      // A pause before the lift leaves the swipe without momentum.
+      await waitForAnimations(page);
+      await liftFingers(page);
     },
 
     async trace(positions: LatLng[]) {
@@ -101,13 +119,13 @@ export function createEditorPage(page: Page, t: Translate) {
       ]);
     },
 
-    /** Drags the slider named by `key` from its middle to `fraction` of its track. */
-    async dragSlider(key: string, fraction: number, options = {}) {
+    /** Drags the slider named by `key` from its middle to `fraction` of its range. */
+    async dragSlider(key: string, fraction: number) {
       const slider = page.getByRole('slider', { name: t(key) });
       await slider.scrollIntoViewIfNeeded();
       const { x, width } = (await slider.boundingBox())!;
       const center = await getCenter(slider);
-      await dragThrough(page, [center, { x: x + width * fraction, y: center.y }], options);
+      await dragThrough(page, [center, { x: x + width * fraction, y: center.y }]);
     },
   };
 }

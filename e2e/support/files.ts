@@ -1,12 +1,14 @@
-import type { Locator, Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
+import { test, type Locator, type Page } from '@playwright/test';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 /** Taps `control`, and answers the file picker that it opens. */
 export async function pickFile(control: Locator, name: string, content: string | Uint8Array) {
+  // Playwright passes a path at once, but copies a buffer through the page.
+  const filePath = test.info().outputPath(name);
+  writeFileSync(filePath, content);
   const chooser = control.page().waitForEvent('filechooser');
   await control.tap();
-  const buffer = Buffer.from(content);
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  await (await chooser).setFiles(filePath);
 }
 
 /** Returns the content of the file in the stand-in share sheet, and closes the sheet. */

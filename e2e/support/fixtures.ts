@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { Language } from '../../src/model/settings';
 
-type Translate = (key: string, values?: Record<string, unknown>) => string;
+export type Translate = (key: string, values?: Record<string, unknown>) => string;
 
 /** Returns a function that looks up the UI text of `language`, and throws on an unknown key. */
 export function createTranslator(language: Language): Translate {

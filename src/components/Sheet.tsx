@@ -18,6 +18,8 @@ interface SheetProps {
   onHeightChange?(height: number): void;
   /** Fixes the height in dp and removes scrolling and margins, for a child that is a list. */
   height?: number;
+  /** Adds a lower stop that shows this many dp of the content, and frees the map above. */
+  peekHeight?: number;
   children: ReactNode;
 }
 
@@ -25,15 +27,18 @@ const MAX_WINDOW_FRACTION = 0.62;
 const HANDLE_HEIGHT = 20;
 
 /** A non-modal bottom sheet that is open while mounted. Its parent must fill the screen. */
-export function Sheet({ onClose, onHeightChange, height, children }: SheetProps) {
+export function Sheet({ onClose, onHeightChange, height, peekHeight, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: MOTION_DURATION_MS });
-  const snapPoints = useMemo(() => (height === undefined ? undefined : [height]), [height]);
+  const fixedStop = height ?? (peekHeight && peekHeight + HANDLE_HEIGHT + insets.bottom);
+  const snapPoints = useMemo(() => (fixedStop ? [fixedStop] : undefined), [fixedStop]);
+  const topIndex = peekHeight ? 1 : 0;
+  const [index, setIndex] = useState(topIndex);
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const maxHeight = window.height * MAX_WINDOW_FRACTION;
-  const sheetHeight = height ?? Math.min(measuredHeight, maxHeight);
+  const sheetHeight = (index === 0 && fixedStop) || Math.min(measuredHeight, maxHeight);
 
   const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
   useEffect(() => reportHeight(sheetHeight), [sheetHeight]);
@@ -48,6 +53,8 @@ export function Sheet({ onClose, onHeightChange, height, children }: SheetProps)
       accessibilityLabel={null}
       accessibilityRole={null}
       snapPoints={snapPoints}
+      index={topIndex}
+      onChange={setIndex}
       enableDynamicSizing={height === undefined}
       maxDynamicContentSize={maxHeight}
       topInset={insets.top}

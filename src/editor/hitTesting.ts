@@ -23,7 +23,7 @@ const STACKED_PIN_DISTANCE_DP = 4;
 const ANCHOR_TOLERANCE_DP = 1;
 
 export type Hit =
-  | { type: 'cluster'; cluster: MarkerCluster<Marker> }
+  | { type: 'cluster'; cluster: MarkerCluster }
   | { type: 'markers'; markers: Marker[] }
   | { type: 'shape'; shape: Shape };
 

@@ -13,7 +13,7 @@ const SCENE_MARGIN_DP = 160;
 export interface Scene {
   shapes: Shape[];
   markers: Marker[];
-  clusters: MarkerCluster<Marker>[];
+  clusters: MarkerCluster[];
 }
 
 export interface SceneIndex {

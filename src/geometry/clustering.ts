@@ -12,9 +12,7 @@ const CLUSTER_RADIUS_DP = 40;
 /** A cell is 64 dp wide at a whole zoom level, and between 45 and 91 dp at any other. */
 const CELLS_PER_TILE = 4;
 
-// The parameter records the type of the markers that `getMembers` returns for the cluster.
-// eslint-disable-next-line @typescript-eslint/no-unused-vars
-export interface MarkerCluster<T = unknown> {
+export interface MarkerCluster {
   /** Stays the same while the map pans. */
   key: string;
   position: LatLng;
@@ -26,7 +24,7 @@ interface ClusterGrid<T> {
   add(marker: T): void;
   /** `marker` must have the position with which it was added. */
   remove(marker: T): void;
-  getItems(): { markers: T[]; clusters: MarkerCluster<T>[] };
+  getItems(): { markers: T[]; clusters: MarkerCluster[] };
   getMembers(clusterKey: string): T[];
 }
 
@@ -151,7 +149,7 @@ function groupCells<T extends Clusterable>(
 
 function createItems<T extends Clusterable>(groups: CellGroup<T>[]) {
   const markers: T[] = [];
-  const clusters: MarkerCluster<T>[] = [];
+  const clusters: MarkerCluster[] = [];
   for (const { cells, position } of groups) {
     const count = cells.reduce((sum, cell) => sum + cell.count, 0);
     if (count === 1) {

@@ -74,7 +74,8 @@ export const FONTS = {
 /** Spread one into a style. */
 export const SHADOWS = {
   raised: { boxShadow: '0 1px 3px rgba(15, 21, 18, 0.18)' },
-  floating: { boxShadow: '0 2px 10px rgba(15, 21, 18, 0.2)' },
+  /** The faint light ring separates a dark control from a dark map. */
+  floating: { boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.1), 0 2px 10px rgba(15, 21, 18, 0.2)' },
   sheet: { boxShadow: '0 -2px 20px rgba(15, 21, 18, 0.18)' },
 } as const;
 

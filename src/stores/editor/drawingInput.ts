@@ -1,4 +1,5 @@
 import {
+  appendSegment,
   createVertexSegment,
   getDraftEnd,
   getDraftPoints,
@@ -49,7 +50,7 @@ export function startStroke(editor: Editor, kind: ShapeKind, start: Point): Drag
       if (!extendsDraft && segment.points.length < MIN_POINT_COUNTS[kind]) {
         editor.notify({ type: 'shapeTooShort' });
       } else if (!draft || replacesDraft) {
-        setDraft(editor, { kind, segments: [segment] });
+        setDraft(editor, appendSegment(null, kind, segment));
       } else if (extendsDraft && !(isOwnOutline && store.getState().draftShape)) {
         addSegment(editor, segment);
       } else {

@@ -28,6 +28,7 @@ async function findLocation(editor: Editor): Promise<LocationFix | 'denied' | 't
 }
 
 export async function showMyLocation(editor: Editor): Promise<void> {
+  editor.store.setState({ isHintDismissed: true });
   const result = await findLocation(editor);
   if (result === 'denied') {
     editor.notify({ type: 'locationDenied' });

@@ -64,7 +64,7 @@ function selectMarkers(editor: Editor, markers: Marker[]): void {
 }
 
 /** Zooms in on `cluster`, or lists its markers where zooming cannot separate them. */
-function expandCluster(editor: Editor, { key, bounds }: MarkerCluster<Marker>): void {
+function expandCluster(editor: Editor, { key, bounds }: MarkerCluster): void {
   const { camera, frame } = editor.camera.getViewport();
   const span = Math.max(bounds.north - bounds.south, bounds.east - bounds.west);
   if (span < INSEPARABLE_SPAN_DEGREES || camera.zoom >= MAX_ZOOM) {

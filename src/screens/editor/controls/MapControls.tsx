@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { ScaleBar } from '../../../components/map/ScaleBar';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../geometry/viewport';
@@ -17,6 +17,9 @@ import { useTheme } from '../../../theme/theme';
 import { SIZES } from '../../../theme/tokens';
 import { LOGO_HEIGHT, MAP_MARGIN, ROW_GAP } from '../layout';
 import { FloatingGroup } from './FloatingGroup';
+
+/** On a shorter screen, one column of buttons would reach the messages below the title. */
+const MIN_HEIGHT_FOR_COLUMN = 640;
 
 function LocationButton() {
   const { t } = useTranslation();
@@ -86,6 +89,7 @@ export function MapControls({ projectId, mapType, bottom }: MapControlsProps) {
   const hideZoomButtons = useSettings((settings) => settings.hideZoomButtons);
   const isSheetOpen = useEditorState((state) => state.sheet !== null);
   const isToolActive = useEditorState((state) => state.tool !== null);
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_COLUMN;
   const otherMapType = mapType === 'standard' ? 'satellite' : 'standard';
   if (isSheetOpen) {
     return null;
@@ -93,7 +97,7 @@ export function MapControls({ projectId, mapType, bottom }: MapControlsProps) {
   return (
     <View style={[styles.frame, { bottom }]}>
       <MapScale mapType={mapType} />
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isShortScreen && styles.buttonRow]}>
         {!isToolActive && (
           <FloatingGroup direction="column">
             <IconButton
@@ -121,5 +125,6 @@ const styles = StyleSheet.create({
   },
   scale: { marginBottom: LOGO_HEIGHT, pointerEvents: 'none' },
   buttons: { marginLeft: 'auto', marginBottom: ROW_GAP, gap: ROW_GAP, pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row' },
   spinner: { width: SIZES.touchTarget, height: SIZES.touchTarget },
 });

@@ -11,6 +11,9 @@ import { useSettings } from '../../../stores/settingsStore';
 import { createThemedStyles } from '../../../theme/theme';
 import { MOTION_DURATION_MS, RADII, SPACING } from '../../../theme/tokens';
 
+/** A longer value does not fit half of a narrow screen in the heading's size. */
+const MAX_LARGE_VALUE_LENGTH = 8;
+
 /** Runs once the sheet has opened, because it can take long in a large project. */
 function useHasOverlap(polygons: Shape[]): boolean {
   const [hasOverlap, setHasOverlap] = useState(false);
@@ -32,13 +35,15 @@ interface SumCardProps {
 
 function SumCard({ label, quantity, remark }: SumCardProps) {
   const styles = useStyles();
-  const formatter = useFormatter();
+  const value = useFormatter().formatQuantity(quantity);
   return (
     <View accessible style={styles.card}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="heading">{formatter.formatQuantity(quantity)}</Text>
+      <Text variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'bodyStrong' : 'heading'}>
+        {value}
+      </Text>
       {remark !== undefined && (
         <Text variant="caption" color="onWarningContainer">
           {remark}
@@ -78,15 +83,14 @@ export function MeasurementSums({ shapes }: { shapes: Shape[] }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   cards: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     paddingBottom: SPACING.xs,
   },
   card: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    paddingHorizontal: 14,
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADII.input,
     backgroundColor: colors.surfaceMuted,

@@ -17,6 +17,9 @@ import { ShapeTools } from './ShapeTools';
 import type { EditorSheetProps } from './SheetHeader';
 import { useBufferedValue } from './useBufferedValue';
 
+/** The name and the measurement. */
+const PEEK_HEIGHT = 94;
+
 export function ShapeSheet({ shape, ...sheetProps }: EditorSheetProps & { shape: Shape }) {
   const { t } = useTranslation();
   const editor = useEditor();
@@ -33,7 +36,7 @@ export function ShapeSheet({ shape, ...sheetProps }: EditorSheetProps & { shape:
   );
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet peekHeight={PEEK_HEIGHT} {...sheetProps}>
       <FeatureHeader
         name={name}
         note={note}
