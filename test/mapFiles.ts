@@ -1,20 +1,7 @@
 import { parseMapFile } from '../src/formats/parseMapFile';
 import { writeMapFile } from '../src/formats/writeMapFile';
 import { DEFAULT_SETTINGS } from '../src/model/settings';
-
-const CSV_LABELS = {
-  name: 'Name',
-  type: 'Type',
-  area: 'Area (m²)',
-  perimeter: 'Perimeter (m)',
-  length: 'Length (m)',
-  latitude: 'Latitude',
-  longitude: 'Longitude',
-  note: 'Note',
-  polygon: 'Area',
-  polyline: 'Line',
-  marker: 'Marker',
-};
+import { CSV_LABELS } from './fixtures/mapFiles';
 
 export const toBytes = (content) => new Uint8Array(Buffer.from(content));
 

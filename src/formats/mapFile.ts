@@ -10,7 +10,7 @@ export const SKIP_REASONS = [
   'imageOverlay',
 ] as const;
 
-export type SkipReason = (typeof SKIP_REASONS)[number];
+type SkipReason = (typeof SKIP_REASONS)[number];
 
 export interface SkippedItem {
   reason: SkipReason;
@@ -19,7 +19,7 @@ export interface SkippedItem {
 }
 
 /** Changes that the imported shapes and markers needed to fit the model. */
-export interface AdjustmentCounts {
+interface AdjustmentCounts {
   simplifiedShapes: number;
   skippedPoints: number;
   skippedHoles: number;

@@ -12,7 +12,7 @@ import { FileError, type FileErrorCode } from '../../formats/fileError';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 
-export interface FailureAction {
+interface FailureAction {
   label: string;
   onPress(): void;
 }

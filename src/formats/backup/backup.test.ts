@@ -3,7 +3,7 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { createFakeStorage } from '../../../test/fakes/storage';
-import { collectBytes, toBytes } from '../../../test/mapFiles';
+import { collectBytes, expireTimeSlices, toBytes } from '../../../test/mapFiles';
 import {
   buildMarker,
   buildShape,
@@ -80,6 +80,8 @@ const readNames = async (storage) =>
   (await readStoredProjects(storage)).map(({ name }) => name).sort();
 const replaceEntry = (bytes, entryPath, text) =>
   zipSync({ ...unzipSync(bytes), [entryPath]: toBytes(text) });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a restore on an empty install gives equal data', async () => {
   const { storage, folder, bytes } = await createFarm(1_000);
@@ -183,6 +185,17 @@ test.each([
     folders: [],
     projects: new Map(),
   });
+});
+
+test('an abort near the end adds nothing', async () => {
+  const { bytes } = await createFarm(1_000);
+  const storage = createFakeStorage();
+  const controller = new AbortController();
+  const onProgress = (fraction) => fraction > 0.7 && controller.abort();
+  expireTimeSlices();
+  const promise = restore(bytes, storage, { signal: controller.signal, onProgress });
+  await expect(promise).rejects.toMatchObject({ name: 'AbortError' });
+  expect(await readNames(storage)).toEqual([]);
 });
 
 test('a changed byte gives the original data or a FileError', async () => {
