@@ -4,7 +4,7 @@ import { NativeModules, Platform, UIManager } from 'react-native';
 import { wrapLongitude } from '../../src/geometry/earth';
 import { WINDOW_SIZE } from '../phone';
 
-const FRAME_DURATION_MS = 16;
+export const FRAME_DURATION_MS = 16;
 
 /** Commands take effect with the next frame, and queries are answered at once, as on a phone. */
 export const nativeMap = { camera: null };

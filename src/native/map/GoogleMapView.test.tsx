@@ -2,6 +2,7 @@ import { PLATFORMS, setPlatform } from '../../../test/native/nativeModules';
 import {
   emitMapEvent,
   emitMapReady,
+  FRAME_DURATION_MS,
   getLongitudeSpan,
   getMapProps,
   getNativeViews,
@@ -241,6 +242,27 @@ describe('only on Android', () => {
   test('a tap on a marker does not move the camera', () => {
     renderMap();
     expect(getMapProps().moveOnMarkerPress).toBe(false);
+  });
+
+  test('an animation waits for the padding that would stop it', async () => {
+    const map = await renderSettledMap();
+    map.updateProps({ padding: { top: 100, bottom: 400 } });
+    map.handle.animateCamera(OTHER_CAMERA, 200);
+    await advanceTime(2 * FRAME_DURATION_MS);
+    expect(mapCommands.animateCamera).not.toHaveBeenCalled();
+    await advanceTime();
+    expect(mapCommands.animateCamera).toHaveBeenCalledTimes(1);
+    expect(map.getReportedCameras()).toEqual([OTHER_CAMERA]);
+  });
+
+  test('setCamera cancels an animation that waits for the padding', async () => {
+    const map = await renderSettledMap();
+    map.updateProps({ padding: { top: 100, bottom: 400 } });
+    map.handle.animateCamera(OTHER_CAMERA, 200);
+    map.handle.setCamera(CAMERA);
+    await advanceTime();
+    expect(mapCommands.animateCamera).not.toHaveBeenCalled();
+    expect(map.getReportedCameras()).toEqual([CAMERA]);
   });
 
   test('a map that is recreated after a pushed screen takes the latest camera', async () => {

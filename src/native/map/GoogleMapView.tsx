@@ -49,12 +49,12 @@ export function GoogleMapView({
   onPress,
 }: MapViewProps) {
   const [{ attachMap, ...controller }] = useState(() => createMapController(initialCamera));
-  const { handle, scheduleReport, setRegionListener } = controller;
+  const { handle, handlePaddingChange, scheduleReport, setRegionListener } = controller;
   const hasReportedReady = useRef(false);
 
   useImperativeHandle(ref, () => handle, [handle]);
   useEffect(() => setRegionListener(onRegionSettle), [setRegionListener, onRegionSettle]);
-  useEffect(() => scheduleReport(), [scheduleReport, padding.top, padding.bottom]);
+  useEffect(() => handlePaddingChange(), [handlePaddingChange, padding.top, padding.bottom]);
 
   function handleMapReady() {
     controller.handleReady();

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type NativeMapView from 'react-native-maps';
 import type { Camera } from '../../geometry/types';
 import type { MapHandle, MapRegion } from '../../services/map';
@@ -19,6 +19,9 @@ export function createMapController(initialCamera: Camera) {
   let isMoving = false;
   let revision = 0;
   let reportTimer: ReturnType<typeof setTimeout> | undefined;
+  let paddingTimer: ReturnType<typeof setTimeout> | undefined;
+  /** The duration of the animation to `camera` that waits for `paddingTimer`. */
+  let deferredDurationMs: number | null = null;
   let regionListener: ((region: MapRegion) => void) | undefined;
 
   async function reportRegion() {
@@ -53,6 +56,7 @@ export function createMapController(initialCamera: Camera) {
   const handle: MapHandle = {
     setCamera(nextCamera) {
       camera = nextCamera;
+      deferredDurationMs = null;
       map?.setCamera(toNativeCamera(camera));
       scheduleReport();
     },
@@ -63,8 +67,13 @@ export function createMapController(initialCamera: Camera) {
         return;
       }
       camera = nextCamera;
-      map?.animateCamera(toNativeCamera(camera), { duration: durationMs });
-      scheduleReport(durationMs);
+      if (paddingTimer === undefined) {
+        map?.animateCamera(toNativeCamera(camera), { duration: durationMs });
+        scheduleReport(durationMs);
+      } else {
+        deferredDurationMs = durationMs;
+        scheduleReport(COMMAND_DELAY_MS + durationMs);
+      }
     },
     async takeSnapshot() {
       // A capture in the background crashes Android.
@@ -75,9 +84,31 @@ export function createMapController(initialCamera: Camera) {
     },
   };
 
+  /**
+   * Android runs the commands of a frame before it applies that frame's props, and new padding
+   * stops a running animation. An animation therefore waits until the padding has been applied.
+   */
+  function deferAnimations() {
+    clearTimeout(paddingTimer);
+    paddingTimer = setTimeout(() => {
+      const durationMs = deferredDurationMs;
+      paddingTimer = undefined;
+      deferredDurationMs = null;
+      if (durationMs !== null) {
+        handle.animateCamera(camera, durationMs);
+      }
+    }, COMMAND_DELAY_MS);
+  }
+
   return {
     handle,
     scheduleReport,
+    handlePaddingChange() {
+      if (Platform.OS === 'android') {
+        deferAnimations();
+      }
+      scheduleReport();
+    },
     /** Returns the camera that was last reported or requested. */
     getCamera: () => camera,
     setRegionListener(listener: typeof regionListener) {
