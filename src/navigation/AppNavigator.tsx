@@ -1,6 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ToastHost } from '../components/toast';
 import { AboutScreen } from '../screens/about/AboutScreen';
@@ -18,6 +22,14 @@ import type { RouteParams } from './routes';
 import { useIncomingFiles } from './useIncomingFiles';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+/**
+ * For the screens that can open above the editor. Android detaches the screen below an opaque one,
+ * and react-native-maps then creates its map again without destroying the previous one.
+ */
+function getAboveEditorOptions(): NativeStackNavigationOptions {
+  return { presentation: Platform.OS === 'android' ? 'transparentModal' : 'card' };
+}
 
 export function AppNavigator() {
   const { colors, isDark } = useTheme();
@@ -51,11 +63,13 @@ function ScreenStack() {
       <Stack.Screen name="Folder" component={FolderScreen} />
       {/* Swipe-back covers the whole screen from iOS 26 and would take over a stroke. */}
       <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
-      <Stack.Screen name="Export" component={ExportScreen} />
-      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Group screenOptions={getAboveEditorOptions}>
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+      </Stack.Group>
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="Restore" component={RestoreScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>

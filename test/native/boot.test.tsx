@@ -5,6 +5,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { AppRegistry, DeviceEventEmitter, Linking } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { dragThrough } from '../editorDriver';
 import { createFakeStorage } from '../fakes/storage';
 import { pressControl, pressRow, typeName } from '../libraryScreens';
@@ -128,4 +129,17 @@ describe.each(PLATFORMS)('on %s', (platform) => {
       { name: 'My places', markers: [{ title: 'Gate', lat: 46, lng: 14 }] },
     ]);
   });
+});
+
+test('on Android the Export screen is transparent, so the map below stays attached', async () => {
+  setPlatform('android');
+  await launchApp();
+  await createProjectAtDevicePosition();
+
+  await pressControl('Export');
+
+  const presentations = screen
+    .UNSAFE_getAllByType(ScreenStackItem)
+    .map(({ props }) => props.stackPresentation);
+  expect(presentations).toEqual(['push', 'push', 'transparentModal']);
 });
