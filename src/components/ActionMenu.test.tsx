@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createI18n } from '../i18n/createI18n';
 import { ActionMenu } from './ActionMenu';
@@ -41,4 +41,12 @@ test('on iOS the menu is no Modal, whose dismissal would block what a choice ope
   renderMenu();
 
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('opening the menu dismisses the keyboard, which would cover it', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  renderMenu();
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

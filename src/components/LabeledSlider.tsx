@@ -34,7 +34,8 @@ export function LabeledSlider({
       </Text>
       <Slider
         accessibilityLabel={label}
-        aria-valuetext={valueText}
+        // The slider passes its props straight to a native view, which ignores `aria-valuetext`.
+        accessibilityValue={{ text: valueText }}
         value={value}
         minimumValue={min}
         maximumValue={max}

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useTheme } from '../theme/theme';
@@ -24,6 +24,9 @@ export function ModalLayer({ onRequestClose, onBackdropPress, children }: ModalL
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [isModalShown, setIsModalShown] = useState(false);
+
+  // On iOS an open keyboard would stay above the layer. This runs before a child takes the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   const content = (
     <View

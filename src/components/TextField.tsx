@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
 import { RADII, SIZES, SPACING } from '../theme/tokens';
 import { Text } from './Text';
@@ -23,6 +23,13 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -50,7 +57,7 @@ export function TextField({
         {...props}
       />
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       )}
