@@ -15,6 +15,19 @@ import { computeEllipsoidArea, computePolygonArea, computeSignedTriangleArea } f
 const SQUARE = createRectangle(0, 0, 100, 100);
 
 describe('computePolygonArea', () => {
+  test('is never negative when a hole covers the whole outline', () => {
+    const coordinateArbitrary = fc.integer({ min: 0, max: 8 });
+    const ringArbitrary = fc
+      .array(fc.tuple(coordinateArbitrary, coordinateArbitrary), { minLength: 12, maxLength: 30 })
+      .map((offsets) =>
+        offsets.map(([column, row]) => ({ lat: 46 + row / 1e5, lng: 14 + column / 1e5 })),
+      );
+    fc.assert(
+      fc.property(ringArbitrary, (ring) => computePolygonArea(ring, [[...ring].reverse()]) >= 0),
+      SEEDED,
+    );
+  });
+
   test('measures Plot A', () => {
     expect(computePolygonArea(PLOT_A)).toBeCloseTo(8_588.92, 2);
   });

@@ -10,14 +10,18 @@ import type { LatLng, Polygon } from './types';
 /** Radius of the sphere that has the surface area of the WGS84 ellipsoid. */
 const AUTHALIC_RADIUS_M = 6_371_007.180918474;
 
-/** Squared eccentricity of the WGS84 ellipsoid. */
-const E2 = 0.0066943799901413165;
+/** Of the WGS84 ellipsoid. */
+const ECCENTRICITY_SQUARED = 0.0066943799901413165;
 
 /** Coefficients of sin 2φ, sin 4φ and sin 6φ in the series for the authalic latitude. */
 const AUTHALIC_COEFFICIENTS = [
-  -(E2 / 3 + (31 * E2 ** 2) / 180 + (59 * E2 ** 3) / 560),
-  (17 * E2 ** 2) / 360 + (61 * E2 ** 3) / 1260,
-  -(383 * E2 ** 3) / 45360,
+  -(
+    ECCENTRICITY_SQUARED / 3 +
+    (31 * ECCENTRICITY_SQUARED ** 2) / 180 +
+    (59 * ECCENTRICITY_SQUARED ** 3) / 560
+  ),
+  (17 * ECCENTRICITY_SQUARED ** 2) / 360 + (61 * ECCENTRICITY_SQUARED ** 3) / 1260,
+  -(383 * ECCENTRICITY_SQUARED ** 3) / 45360,
 ];
 
 /**
@@ -27,7 +31,14 @@ const AUTHALIC_COEFFICIENTS = [
 export function computePolygonArea(points: LatLng[], holes: LatLng[][] = []): number {
   if (points.length < 3) return 0;
   const polygon = { points, holes: holes.filter((hole) => hole.length >= 3) };
-  if (isSimplePolygon(polygon)) return computeSimplePolygonArea(polygon);
+  const areaM2 = isSimplePolygon(polygon)
+    ? computeSimplePolygonArea(polygon)
+    : computeResolvedArea(polygon);
+  // Rounding can take the area of an outline that encloses nothing below 0.
+  return Math.max(0, areaM2);
+}
+
+function computeResolvedArea(polygon: Polygon): number {
   const { region, unproject } = createClippingGrid(polygon);
   return region.reduce((areaM2, ring) => areaM2 + computeSignedRingArea(ring.map(unproject)), 0);
 }

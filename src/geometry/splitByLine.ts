@@ -1,12 +1,12 @@
 import { EndType, inflatePaths, JoinType, stripDuplicates } from 'clipper2-ts';
 import { GRID_EXTENT } from './clipping';
+import { createSnapper, SNAP_DISTANCE } from './gridSnapping';
 import { getPointDistance, interpolatePoint } from './planar';
 import { subtractRegion, type Region } from './region';
 import type { Point } from './types';
 
 /** In grid units, of which a 100 m plot has about three to the nanometre. */
 const GAP_HALF_WIDTH = 16;
-const SNAP_DISTANCE = 2 ** 14;
 
 /** Lets a line that ends on the outline cut through it, on whichever side rounding put its end. */
 const END_EXTENSION = GRID_EXTENT / 10_000;
@@ -48,19 +48,4 @@ function extendEnds(line: Point[], vertices: Point[]): Point[] {
     ...line.slice(1, lastIndex),
     extend(line[lastIndex - 1], line[lastIndex]),
   ];
-}
-
-/** Returns a function that maps nearby points to the first one seen, starting with `anchors`. */
-function createSnapper(anchors: Point[]): (point: Point) => Point {
-  const pointsByColumn = new Map<number, Point[]>();
-  function snapPoint(point: Point): Point {
-    const column = Math.floor(point.x / SNAP_DISTANCE);
-    const match = [column - 1, column, column + 1]
-      .flatMap((nearColumn) => pointsByColumn.get(nearColumn) ?? [])
-      .find((other) => getPointDistance(point, other) <= SNAP_DISTANCE);
-    if (!match) pointsByColumn.set(column, [...(pointsByColumn.get(column) ?? []), point]);
-    return match ?? point;
-  }
-  anchors.forEach(snapPoint);
-  return snapPoint;
 }

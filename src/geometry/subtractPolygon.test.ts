@@ -1,5 +1,7 @@
 import { createPath, createRectangle, getArea } from '../../test/geometry';
 import { PLOT_A } from '../../test/seed';
+import { computePerimeter } from './length';
+import { interpolateArc } from './sphere';
 import { subtractPolygon } from './subtractPolygon';
 
 const SQUARE = { points: createRectangle(0, 0, 100, 100), holes: [] };
@@ -85,4 +87,20 @@ test('changes nothing with a cut-out that misses', () => {
 
 test('returns nothing when the cut-out covers the polygon', () => {
   expect(subtractPolygon(SQUARE, createRectangle(-10, -10, 110, 110))).toEqual([]);
+});
+
+describe.each([0.1, 0.2, 0.3, 0.4, 0.6, 0.7])('a corner snapped onto a side at %d', (fraction) => {
+  const [southWest, southEast, northEast, northWest] = SQUARE.points;
+  const sidePoint = interpolateArc(southWest, southEast, fraction);
+
+  test('trims the outline without leaving a sliver along that side', () => {
+    const [piece] = subtractPolygon(SQUARE, [southWest, sidePoint, northWest]);
+    const expectedM = computePerimeter([sidePoint, southEast, northEast, northWest]);
+    expect(computePerimeter(piece.points)).toBeCloseTo(expectedM, 3);
+  });
+
+  test('leaves nothing of a plot that the cut-out covers', () => {
+    const cutOut = [southWest, sidePoint, southEast, northEast, northWest];
+    expect(subtractPolygon(SQUARE, cutOut)).toEqual([]);
+  });
 });

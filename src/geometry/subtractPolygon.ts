@@ -1,4 +1,5 @@
 import { convertToPolygons, createClippingGrid } from './clipping';
+import { createSnapper, insertTouchingPoints } from './gridSnapping';
 import { subtractRegion } from './region';
 import type { LatLng, Polygon } from './types';
 
@@ -8,5 +9,11 @@ import type { LatLng, Polygon } from './types';
  */
 export function subtractPolygon(polygon: Polygon, cutOut: LatLng[]): Polygon[] {
   const grid = createClippingGrid(polygon, [cutOut]);
-  return convertToPolygons(grid, subtractRegion(grid.region, grid.cutters));
+  // A cut-out that was snapped to vertices often runs along an edge. Unless both rings have the
+  // same vertices there, rounding leaves a sliver between them.
+  const vertices = grid.region.flat();
+  const cutter = grid.cutters[0].map(createSnapper(vertices));
+  const region = grid.region.map((ring) => insertTouchingPoints(ring, cutter));
+  const clip = insertTouchingPoints(cutter, vertices.concat(cutter));
+  return convertToPolygons(grid, subtractRegion(region, [clip]));
 }
