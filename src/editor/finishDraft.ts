@@ -1,4 +1,5 @@
 import { trimClosingOvershoot } from '../geometry/overshoot';
+import { estimateRing } from '../geometry/ringEstimate';
 import { simplifyPath, simplifyToPointCount } from '../geometry/simplify';
 import type { LatLng } from '../geometry/types';
 import type { Draft } from '../model/draft';
@@ -6,15 +7,16 @@ import { MAX_SHAPE_POINT_COUNT } from '../model/limits';
 import type { ShapeGeometry, ShapeMeasurement } from '../model/shape';
 import { measureShape, normalizeGeometry } from '../model/shapeGeometry';
 import { getDraftPoints, getLastSegment } from './draft';
-import { estimateMeasurement } from './runningMeasurement';
 
 /** Bounds the area lost to simplification. A fixed 1 m tolerance loses 9 % of a 10 m garden. */
 const MAX_AREA_LOSS_RATIO = 0.005;
 
 function getAreaToleranceM(draft: Draft): number {
-  const points = getDraftPoints(draft);
-  const { areaM2, lengthM } = estimateMeasurement({ kind: draft.kind, points, holes: [] });
-  return areaM2 === null || lengthM === 0 ? Infinity : (MAX_AREA_LOSS_RATIO * areaM2) / lengthM;
+  if (draft.kind === 'polyline') {
+    return Infinity;
+  }
+  const { signedAreaM2, perimeterM } = estimateRing(getDraftPoints(draft));
+  return perimeterM === 0 ? Infinity : (MAX_AREA_LOSS_RATIO * Math.abs(signedAreaM2)) / perimeterM;
 }
 
 /** Simplifies each segment by itself, so that a placed vertex stays exact. */

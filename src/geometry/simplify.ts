@@ -1,7 +1,5 @@
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, wrapLongitude } from './earth';
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from './earth';
 import type { LatLng } from './types';
-
-const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /**
  * Douglas-Peucker is quadratic on a zig-zag, where each split removes one point. Ranges nested
