@@ -1,4 +1,5 @@
 import { createCircle, createPath, createRectangle } from '../../test/geometry';
+import * as clipping from './clipping';
 import { hasOverlappingPolygons } from './overlap';
 import { splitPolygon } from './splitPolygon';
 
@@ -56,4 +57,21 @@ test('finds an overlap across the antimeridian', () => {
   const origin = { lat: -17, lng: 180 };
   const rings = [createRectangle(-50, 0, 50, 50, origin), createRectangle(10, 10, 90, 90, origin)];
   expect(hasOverlappingPolygons(rings.map((ring) => toPolygon(ring)))).toBe(true);
+});
+
+test('finds a plot that reaches beyond the hole around it', () => {
+  const polygons = [
+    toPolygon(createRectangle(45, 45, 61, 55)),
+    toPolygon(SQUARE, [createRectangle(40, 40, 60, 60)]),
+  ];
+  expect(hasOverlappingPolygons(polygons)).toBe(true);
+});
+
+test('needs no clipping for neighbours that share a curved boundary', () => {
+  const createGrid = jest.spyOn(clipping, 'createClippingGrid');
+  const circle = createCircle(50, 200);
+  const rim = createCircle(80, 200);
+  const neighbor = [...circle.slice(0, 100), ...rim.slice(0, 100).reverse()];
+  hasOverlappingPolygons([toPolygon(circle), toPolygon(neighbor)]);
+  expect(createGrid).not.toHaveBeenCalled();
 });

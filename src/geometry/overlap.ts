@@ -1,59 +1,75 @@
 import { doBoundsIntersect, getPathBounds } from './bounds';
 import { convertToPolygons, createClippingGrid } from './clipping';
+import { createInsetRings } from './insetRings';
 import { computePerimeter } from './length';
-import { projectToLocalPlane } from './localPlane';
-import { getOrientation, getPointDistance, isPointInRing } from './planar';
+import { isPointInPolygon } from './planar';
 import { intersectRegions, resolveRings } from './region';
 import { computeSimplePolygonArea } from './sphericalExcess';
 import { findRingIntersection } from './sweep';
-import type { Point, Polygon } from './types';
+import type { Bounds, Point, Polygon } from './types';
 
 /** Rounded coordinates turn a shared boundary into a sliver that is narrower than this. */
 const MIN_OVERLAP_WIDTH_M = 0.02;
 
-/** The search for a separating edge is quadratic, and is meant for surveyed parcels. */
-const MAX_SEPARATION_POINT_COUNT = 50;
+interface Entry {
+  polygon: Polygon;
+  bounds: Bounds;
+  /** Computed when first needed. */
+  insetRings?: Point[][];
+}
 
 /** Whether any two of `polygons` cover the same ground. A shared boundary is not an overlap. */
 export function hasOverlappingPolygons(polygons: readonly Polygon[]): boolean {
+  const search = searchForOverlap(polygons);
+  let step = search.next();
+  while (!step.done) step = search.next();
+  return step.value;
+}
+
+/** Returns what `hasOverlappingPolygons` does, and yields often, so that a caller can pause it. */
+export function* searchForOverlap(polygons: readonly Polygon[]): Generator<void, boolean> {
   const entries = polygons
-    .map((polygon) => ({ polygon, bounds: getPathBounds(polygon.points, true) }))
+    .map((polygon): Entry => ({ polygon, bounds: getPathBounds(polygon.points, true) }))
     .sort((a, b) => a.bounds.south - b.bounds.south);
-  return entries.some(({ polygon, bounds }, index) => {
-    for (let next = index + 1; entries[next]?.bounds.south < bounds.north; next++) {
-      const other = entries[next];
-      if (doBoundsIntersect(bounds, other.bounds) && doOverlap(polygon, other.polygon)) return true;
+  for (let index = 0; index < entries.length; index++) {
+    const entry = entries[index];
+    for (const other of findLaterNeighbors(entries, index)) {
+      if (!areInsetsDisjoint(entry, other) && doInteriorsOverlap(entry.polygon, other.polygon)) {
+        return true;
+      }
+      yield;
     }
-    return false;
-  });
+    yield;
+  }
+  return false;
 }
 
-/** Clipping is slow, so two cheaper tests decide the usual cases first. */
-function doOverlap(a: Polygon, b: Polygon): boolean {
-  const [ringA, ringB] = projectToLocalPlane([a.points, b.points]).paths;
-  if (hasSeparatingEdge(ringA, ringB) || hasSeparatingEdge(ringB, ringA)) return false;
-  const areApart =
-    !isPointInRing(ringA[0], ringB) &&
-    !isPointInRing(ringB[0], ringA) &&
-    !findRingIntersection([ringA, ringB]);
-  return !areApart && doShareGround(a, b);
+/** Returns the entries after `index` whose bounds meet its own. `entries` run from south to north. */
+function findLaterNeighbors(entries: Entry[], index: number): Entry[] {
+  const { bounds } = entries[index];
+  const neighbors: Entry[] = [];
+  for (let next = index + 1; entries[next]?.bounds.south < bounds.north; next++) {
+    if (doBoundsIntersect(bounds, entries[next].bounds)) neighbors.push(entries[next]);
+  }
+  return neighbors;
 }
 
-/** Whether the line through an edge of `ring` has all of `ring` on one side and `other` opposite. */
-function hasSeparatingEdge(ring: Point[], other: Point[]): boolean {
-  if (ring.length > MAX_SEPARATION_POINT_COUNT) return false;
-  return ring.some((start, index) => {
-    const end = ring[(index + 1) % ring.length];
-    const margin = (getPointDistance(start, end) * MIN_OVERLAP_WIDTH_M) / 2;
-    const isLeft = (point: Point) => getOrientation(start, end, point) > -margin;
-    const isRight = (point: Point) => getOrientation(start, end, point) < margin;
-    return (
-      (other.every(isRight) && ring.every(isLeft)) || (other.every(isLeft) && ring.every(isRight))
-    );
-  });
+/**
+ * Clipping is slow. Neighbours that only share a boundary no longer touch once both are inset,
+ * which a sweep shows far sooner.
+ */
+function areInsetsDisjoint(a: Entry, b: Entry): boolean {
+  if (a.bounds.east >= 180 || b.bounds.east >= 180) return false;
+  const ringsA = (a.insetRings ??= createInsetRings(a.polygon, MIN_OVERLAP_WIDTH_M / 2));
+  const ringsB = (b.insetRings ??= createInsetRings(b.polygon, MIN_OVERLAP_WIDTH_M / 2));
+  return (
+    !isPointInPolygon(ringsA[0][0], ringsB) &&
+    !isPointInPolygon(ringsB[0][0], ringsA) &&
+    !findRingIntersection(ringsA.concat(ringsB))
+  );
 }
 
-function doShareGround(a: Polygon, b: Polygon): boolean {
+function doInteriorsOverlap(a: Polygon, b: Polygon): boolean {
   const grid = createClippingGrid(a, [b.points, ...b.holes]);
   const sharedParts = intersectRegions(grid.region, resolveRings(grid.cutters));
   return convertToPolygons(grid, sharedParts).some((piece) => {

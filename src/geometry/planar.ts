@@ -55,3 +55,8 @@ export function isPointInRing(point: Point, ring: readonly Point[]): boolean {
   }
   return windingNumber !== 0;
 }
+
+/** Whether `point` is inside the first of `rings` and outside the others. */
+export function isPointInPolygon(point: Point, rings: readonly (readonly Point[])[]): boolean {
+  return rings.every((ring, index) => isPointInRing(point, ring) === (index === 0));
+}

@@ -1,6 +1,6 @@
 import type { Scene } from '../editor/scene';
 import { densifyPath } from '../geometry/densify';
-import { isPointInRing } from '../geometry/planar';
+import { isPointInPolygon } from '../geometry/planar';
 import type { Point } from '../geometry/types';
 import { projectPathToScreen, projectToScreen, type Viewport } from '../geometry/viewport';
 import type { Shape } from '../model/shape';
@@ -40,11 +40,9 @@ export function projectVisibleShapes(shapes: Shape[], viewport: Viewport): Proje
     const contours = [shape.points, ...shape.holes].map((points) =>
       projectPathToScreen(viewport, densifyPath(points, isPolygon)),
     );
-    const [outline, ...holes] = contours;
-    const containsFrame = (ring: Point[]) => isPointInRing(frameRect, ring);
     const isVisible =
       contours.some((points) => doesPathTouchRect(points, isPolygon, frameRect)) ||
-      (isPolygon && containsFrame(outline) && !holes.some(containsFrame));
+      (isPolygon && isPointInPolygon(frameRect, contours));
     return isVisible ? [{ shape, contours }] : [];
   });
 }
