@@ -1,4 +1,4 @@
-import { projectToWorld, unprojectFromWorld } from './mercator';
+import { projectBoundsToWorld, unprojectFromWorld } from './mercator';
 import type { Bounds, Camera, LatLng, Point } from './types';
 import {
   clampZoom,
@@ -19,13 +19,6 @@ export const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 
 const FIT_MARGIN_DP = 48;
 const MAX_FIT_ZOOM = 19;
-
-function projectBoundsToWorld({ north, west, south, east }: Bounds): { min: Point; max: Point } {
-  return {
-    min: projectToWorld({ lat: north, lng: west }),
-    max: projectToWorld({ lat: south, lng: east }),
-  };
-}
 
 /** Returns the margin, reduced where it would take most of a short `extent`. */
 function limitMargin(marginDp: number, extent: number): number {

@@ -1,22 +1,21 @@
+import { wrapLongitude } from './earth';
 import type { Bounds, LatLng } from './types';
 
-export type Clusterable = LatLng & { id: string };
-
 /** The markers in one square of the cluster grid. It never spans the antimeridian. */
-export interface ClusterCell<T extends Clusterable> {
+export interface ClusterCell<T extends LatLng> {
   key: string;
   /** Unwrapped, so that neighbours across the antimeridian differ by 1. */
   column: number;
   row: number;
-  onScreenMarkers: Map<string, T>;
-  offScreenMarkers: Map<string, T>;
+  onScreenMarkers: T[];
+  offScreenMarkers: T[];
   count: number;
   latSum: number;
   lngSum: number;
   bounds: Bounds;
 }
 
-export function createCell<T extends Clusterable>(
+export function createCell<T extends LatLng>(
   key: string,
   column: number,
   row: number,
@@ -25,55 +24,45 @@ export function createCell<T extends Clusterable>(
     key,
     column,
     row,
-    onScreenMarkers: new Map(),
-    offScreenMarkers: new Map(),
+    onScreenMarkers: [],
+    offScreenMarkers: [],
     count: 0,
     latSum: 0,
     lngSum: 0,
-    bounds: createEmptyBounds(),
+    bounds: { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity },
   };
 }
 
-export function getCellMarkers<T extends Clusterable>(cell: ClusterCell<T>): T[] {
-  return [...cell.onScreenMarkers.values(), ...cell.offScreenMarkers.values()];
+export function getCellMarkers<T extends LatLng>(cell: ClusterCell<T>): T[] {
+  return cell.onScreenMarkers.concat(cell.offScreenMarkers);
 }
 
-export function addToCell<T extends Clusterable>(
+export function addToCell<T extends LatLng>(
   cell: ClusterCell<T>,
   marker: T,
   isOnScreen: boolean,
 ): void {
-  (isOnScreen ? cell.onScreenMarkers : cell.offScreenMarkers).set(marker.id, marker);
+  const { bounds } = cell;
+  const { lat } = marker;
+  // A marker at 180° shares its cell with those just east of -180°.
+  const lng = marker.lng >= -180 && marker.lng < 180 ? marker.lng : wrapLongitude(marker.lng);
+  (isOnScreen ? cell.onScreenMarkers : cell.offScreenMarkers).push(marker);
   cell.count++;
-  cell.latSum += marker.lat;
-  cell.lngSum += marker.lng;
-  extendBounds(cell.bounds, marker);
-}
-
-export function removeFromCell<T extends Clusterable>(cell: ClusterCell<T>, marker: T): void {
-  if (!cell.onScreenMarkers.delete(marker.id) && !cell.offScreenMarkers.delete(marker.id)) return;
-  cell.count--;
-  cell.latSum -= marker.lat;
-  cell.lngSum -= marker.lng;
-
-  // Only an outermost marker can shrink the bounds, and a full cell has few of those.
-  const { south, west, north, east } = cell.bounds;
-  const isOutermost =
-    (south < north && (marker.lat === south || marker.lat === north)) ||
-    (west < east && (marker.lng === west || marker.lng === east));
-  if (isOutermost || cell.count === 0) {
-    cell.bounds = createEmptyBounds();
-    getCellMarkers(cell).forEach((member) => extendBounds(cell.bounds, member));
-  }
-}
-
-function createEmptyBounds(): Bounds {
-  return { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
-}
-
-function extendBounds(bounds: Bounds, { lat, lng }: LatLng): void {
+  cell.latSum += lat;
+  cell.lngSum += lng;
   if (lat < bounds.south) bounds.south = lat;
   if (lat > bounds.north) bounds.north = lat;
   if (lng < bounds.west) bounds.west = lng;
   if (lng > bounds.east) bounds.east = lng;
+}
+
+/** Returns a copy of `cell` with the markers that satisfy `isKept`. */
+export function filterCell<T extends LatLng>(
+  cell: ClusterCell<T>,
+  isKept: (marker: T) => boolean,
+): ClusterCell<T> {
+  const result = createCell<T>(cell.key, cell.column, cell.row);
+  cell.onScreenMarkers.filter(isKept).forEach((marker) => addToCell(result, marker, true));
+  cell.offScreenMarkers.filter(isKept).forEach((marker) => addToCell(result, marker, false));
+  return result;
 }

@@ -80,6 +80,40 @@ test('shrinks the bounds of a cluster when its outermost marker is removed', () 
   expect(grid.getItems().clusters[0].bounds.east).toBe(markers[0].lng);
 });
 
+test('keeps a marker that is removed and added again', () => {
+  const [marker] = createMarkers(1);
+  const grid = createClusterGrid(VIEWPORT, MARGIN_DP, [marker]);
+  grid.remove(marker);
+  grid.add(marker);
+  expect(grid.getItems().markers).toEqual([marker]);
+});
+
+test('removes the markers of a track without rescanning their cell for each one', () => {
+  let readCount = 0;
+  const markers = Array.from({ length: 1_000 }, (_, index) => ({
+    id: String(index),
+    lng: 14,
+    get lat() {
+      readCount++;
+      return 46 + index * 1e-8;
+    },
+  }));
+  const grid = createClusterGrid(VIEWPORT, MARGIN_DP, markers);
+  markers.forEach((marker) => grid.remove(marker));
+  grid.getItems();
+  expect(readCount).toBeLessThan(20 * markers.length);
+});
+
+test('keeps a cluster of markers at 180° and -180° on the antimeridian', () => {
+  const markers = Array.from({ length: 300 }, (_, index) => ({
+    id: String(index),
+    lat: -17,
+    lng: index % 2 === 0 ? 180 : -180,
+  }));
+  const viewport = createViewport({ lat: -17, lng: -180, zoom: 14 }, FRAME);
+  expect(getItems(markers, viewport).clusters[0].position).toEqual({ lat: -17, lng: -180 });
+});
+
 test('keeps the same clusters while the map pans', () => {
   const markers = createMarkers(1_000);
   const camera = { ...unprojectFromScreen(VIEWPORT, { x: 232, y: 475 }), zoom: 14 };

@@ -1,7 +1,6 @@
 import { isInBounds, mergeBounds } from './bounds';
-import { addToCell, createCell, getCellMarkers, removeFromCell } from './clusterCell';
-import type { Clusterable, ClusterCell } from './clusterCell';
-import { projectToWorld } from './mercator';
+import { addToCell, createCell, filterCell, getCellMarkers, type ClusterCell } from './clusterCell';
+import { projectLatitude } from './mercator';
 import { getPointDistance } from './planar';
 import type { Bounds, LatLng, Point } from './types';
 import { getVisibleBounds, projectToScreen, type Viewport } from './viewport';
@@ -11,6 +10,8 @@ const CLUSTER_RADIUS_DP = 40;
 
 /** A cell is 64 dp wide at a whole zoom level, and between 45 and 91 dp at any other. */
 const CELLS_PER_TILE = 4;
+
+type Clusterable = LatLng & { id: string };
 
 export interface MarkerCluster {
   /** Stays the same while the map pans. */
@@ -37,7 +38,7 @@ interface CellGroup<T extends Clusterable> {
 
 /**
  * Sorts the `markers` within `marginDp` of the viewport into square cells that are fixed to the
- * world. An edit touches one cell, and `getItems` reads cell totals only.
+ * world. An edit touches only its markers' cells, and `getItems` reads cell totals only.
  */
 export function createClusterGrid<T extends Clusterable>(
   viewport: Viewport,
@@ -53,43 +54,66 @@ export function createClusterGrid<T extends Clusterable>(
   const columnCount = getCellIndex(origin.x, frame.width + marginDp) - firstColumn + 1;
   const rowCount = getCellIndex(origin.y, frame.height + marginDp) - firstRow + 1;
   const screenBounds = getVisibleBounds(viewport);
-  const gridBounds = getVisibleBounds(viewport, marginDp + worldSize / cellsPerWorld);
+  const { south, north } = getVisibleBounds(viewport, marginDp + worldSize / cellsPerWorld);
   const wrapColumn = (column: number) => ((column % cellsPerWorld) + cellsPerWorld) % cellsPerWorld;
   const cells = new Array<ClusterCell<T> | undefined>(columnCount * rowCount).fill(undefined);
+  const removedMarkers: T[] = [];
 
-  function findCell(marker: T): ClusterCell<T> | null {
-    if (!isInBounds(gridBounds, marker)) return null;
-    const { x, y } = projectToWorld(marker);
-    const worldColumn = Math.floor(x * cellsPerWorld);
-    const worldRow = Math.floor(y * cellsPerWorld);
-    const column = wrapColumn(worldColumn - firstColumn);
-    const row = worldRow - firstRow;
-    if (column >= columnCount || row < 0 || row >= rowCount) return null;
-    return (cells[row * columnCount + column] ??= createCell(
-      `${cellsPerWorld}/${wrapColumn(worldColumn)}/${worldRow}`,
-      column,
-      row,
-    ));
+  /** Returns -1 outside the grid. Runs for every marker on each camera move. */
+  function findCellIndex({ lat, lng }: T): number {
+    if (lat < south || lat > north) return -1;
+    const column = wrapColumn(Math.floor((lng / 360 + 0.5) * cellsPerWorld) - firstColumn);
+    if (column >= columnCount) return -1;
+    const row = Math.floor(projectLatitude(lat) * cellsPerWorld) - firstRow;
+    return row >= 0 && row < rowCount ? row * columnCount + column : -1;
   }
 
-  function add(marker: T): void {
-    const cell = findCell(marker);
-    if (cell) addToCell(cell, marker, isInBounds(screenBounds, marker));
+  function createCellAt(index: number): ClusterCell<T> {
+    const column = index % columnCount;
+    const row = Math.floor(index / columnCount);
+    const key = `${cellsPerWorld}/${wrapColumn(firstColumn + column)}/${firstRow + row}`;
+    return createCell(key, column, row);
   }
 
-  const getOccupiedCells = () => cells.filter((cell): cell is ClusterCell<T> => !!cell?.count);
+  function insertMarker(marker: T): void {
+    const index = findCellIndex(marker);
+    if (index >= 0) {
+      addToCell((cells[index] ??= createCellAt(index)), marker, isInBounds(screenBounds, marker));
+    }
+  }
 
-  for (const marker of markers) add(marker);
+  /** Deferred, so that undoing an import rebuilds each cell once and not once for each marker. */
+  function applyRemovals(): void {
+    if (removedMarkers.length === 0) return;
+    const removedIds = new Set(removedMarkers.map(({ id }) => id));
+    for (const index of new Set(removedMarkers.map(findCellIndex))) {
+      const cell = cells[index];
+      if (cell) cells[index] = filterCell(cell, ({ id }) => !removedIds.has(id));
+    }
+    removedMarkers.length = 0;
+  }
+
+  function getOccupiedCells(): ClusterCell<T>[] {
+    applyRemovals();
+    return cells.filter((cell): cell is ClusterCell<T> => !!cell?.count);
+  }
+
+  for (const marker of markers) insertMarker(marker);
 
   return {
-    add,
+    add(marker) {
+      applyRemovals();
+      insertMarker(marker);
+    },
     remove(marker) {
-      const cell = findCell(marker);
-      if (cell) removeFromCell(cell, marker);
+      removedMarkers.push(marker);
     },
     getItems() {
       const occupiedCells = getOccupiedCells();
-      const onScreenCount = occupiedCells.reduce((sum, cell) => sum + cell.onScreenMarkers.size, 0);
+      const onScreenCount = occupiedCells.reduce(
+        (sum, cell) => sum + cell.onScreenMarkers.length,
+        0,
+      );
       return onScreenCount > MAX_UNCLUSTERED_COUNT
         ? createItems(groupCells(occupiedCells, viewport))
         : { markers: listUnclusteredMarkers(occupiedCells), clusters: [] };
@@ -105,13 +129,11 @@ export function createClusterGrid<T extends Clusterable>(
 /** Lists every marker on screen, and a bounded number of those in the margin. */
 function listUnclusteredMarkers<T extends Clusterable>(cells: ClusterCell<T>[]): T[] {
   const markers: T[] = [];
-  let offScreenCount = 0;
+  let offScreenBudget = MAX_UNCLUSTERED_COUNT;
   for (const cell of cells) {
-    markers.push(...cell.onScreenMarkers.values());
-    for (const marker of cell.offScreenMarkers.values()) {
-      if (++offScreenCount > MAX_UNCLUSTERED_COUNT) break;
-      markers.push(marker);
-    }
+    const offScreenMarkers = cell.offScreenMarkers.slice(0, offScreenBudget);
+    offScreenBudget -= offScreenMarkers.length;
+    markers.push(...cell.onScreenMarkers, ...offScreenMarkers);
   }
   return markers;
 }

@@ -1,6 +1,6 @@
 import { getShapeBounds } from '../../editor/featureBounds';
 import { findLabelAnchor, findPathMidpoint } from '../../geometry/labelAnchor';
-import { projectToWorld } from '../../geometry/mercator';
+import { projectBoundsToWorld } from '../../geometry/mercator';
 import type { LatLng, Size } from '../../geometry/types';
 import {
   getMetersPerDp,
@@ -61,8 +61,6 @@ function getClearRadius(shape: Shape, viewport: Viewport): number {
 
 /** Returns the longer side of the bounding box of `shape`, in dp. */
 function getScreenExtent(shape: Shape, { worldSize }: Viewport): number {
-  const { south, west, north, east } = getShapeBounds(shape);
-  const topLeft = projectToWorld({ lat: north, lng: west });
-  const bottomRight = projectToWorld({ lat: south, lng: east });
-  return Math.max(bottomRight.x - topLeft.x, bottomRight.y - topLeft.y) * worldSize;
+  const { min, max } = projectBoundsToWorld(getShapeBounds(shape));
+  return Math.max(max.x - min.x, max.y - min.y) * worldSize;
 }
