@@ -17,7 +17,7 @@ export interface DraftSegment {
   followsGap: boolean;
 }
 
-/** A shape that is being drawn. `segments` hold at most `MAX_DRAFT_POINT_COUNT` points. */
+/** A shape that is being drawn. No list is empty, and `MAX_DRAFT_POINT_COUNT` caps the points. */
 export interface Draft {
   kind: ShapeKind;
   segments: DraftSegment[];

@@ -36,3 +36,10 @@ test.each([
 ])('isShape rejects %s', (_title, fields) => {
   expect(isShape({ ...buildShape(), ...fields })).toBe(false);
 });
+
+test.each([
+  ['no segments', []],
+  ['a segment without points', [{ ...DRAFT.segments[0], points: [] }]],
+])('isDraft rejects a draft with %s', (_title, segments) => {
+  expect(isDraft({ ...DRAFT, segments })).toBe(false);
+});

@@ -63,7 +63,12 @@ export function isMarker(value: unknown): value is Marker {
 }
 
 export function isDraft(value: unknown): value is Draft {
-  return isObject(value) && isShapeKind(value.kind) && isArrayOf(value.segments, isDraftSegment);
+  return (
+    isObject(value) &&
+    isShapeKind(value.kind) &&
+    isArrayOf(value.segments, isDraftSegment) &&
+    value.segments.length > 0
+  );
 }
 
 function hasFeatureFields(value: Record<string, unknown>): boolean {
@@ -84,6 +89,7 @@ function isDraftSegment(value: unknown): value is DraftSegment {
     isObject(value) &&
     isOneOf(value.method, INPUT_METHODS) &&
     isArrayOf(value.points, isPosition) &&
+    value.points.length > 0 &&
     isNonNegativeNumber(value.maxToleranceM) &&
     isNonNegativeNumber(value.maxOvershootM) &&
     typeof value.followsGap === 'boolean'
