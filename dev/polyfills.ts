@@ -39,3 +39,14 @@ window.addEventListener(
   },
   true,
 );
+
+// Chromium turns a fast stroke into a fling, even with nothing to scroll, and then drops the next tap.
+window.addEventListener(
+  'touchmove',
+  (event) => {
+    if (event.target instanceof Element && event.target.closest('[data-testid=touch-overlay]')) {
+      event.preventDefault();
+    }
+  },
+  { passive: false },
+);

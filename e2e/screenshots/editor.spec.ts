@@ -49,7 +49,11 @@ test('drawing', async ({ page, t }) => {
   await dragThrough(page, scalePath(page, FIELD_OUTLINE.slice(3, 6)));
   await captureState(page, 'editor-detached-stroke');
   await editor.press('common.cancel');
+  await editor.press('imageExport.title');
+  await captureState(page, 'editor-export-draft');
+  await editor.press('common.cancel');
   await editor.press('common.done');
+  await captureState(page, 'editor-saved');
   await tapAt(page, scalePath(page, [[0.15, 0.4]])[0]);
   await captureState(page, 'editor-too-short');
 });

@@ -6,6 +6,9 @@ import type { Translate } from './fixtures';
 import { expect, openPreview, waitForAnimations, waitForMap } from './index';
 import { dragThrough, liftFingers, tapAt } from './touch';
 
+/** Half of the slider's thumb, which its track leaves free at both ends. */
+const SLIDER_INSET = 10;
+
 /** Drives the editor by touch, in the language of `t`. */
 export function createEditorPage(page: Page, t: Translate) {
   const getControl = (role: 'button' | 'radio' | 'tab', name: string) =>
@@ -125,7 +128,10 @@ export function createEditorPage(page: Page, t: Translate) {
       await slider.scrollIntoViewIfNeeded();
       const { x, width } = (await slider.boundingBox())!;
       const center = await getCenter(slider);
-      await dragThrough(page, [center, { x: x + width * fraction, y: center.y }]);
+      await dragThrough(page, [
+        center,
+        { x: x + SLIDER_INSET + (width - 2 * SLIDER_INSET) * fraction, y: center.y },
+      ]);
     },
   };
 }

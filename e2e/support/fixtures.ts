@@ -5,7 +5,7 @@ import type { Language } from '../../src/model/settings';
 export type Translate = (key: string, values?: Record<string, unknown>) => string;
 
 /** Returns a function that looks up the UI text of `language`, and throws on an unknown key. */
-export function createTranslator(language: Language): Translate {
+function createTranslator(language: Language): Translate {
   const i18n = createI18n(language);
   i18n.options.parseMissingKeyHandler = (key) => {
     throw new Error(`Unknown translation key ${key}.`);

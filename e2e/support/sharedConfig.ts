@@ -20,7 +20,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-export const LAUNCH_OPTIONS = {
+const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
     '--disable-gpu',

@@ -27,7 +27,7 @@ export interface VertexAddress {
   vertexIndex: number;
 }
 
-export interface VertexHandle extends VertexAddress {
+interface VertexHandle extends VertexAddress {
   type: 'vertex';
   point: Point;
   /** The vertices of the neighbouring handles. At the end of a line, the vertex itself. */

@@ -1,5 +1,7 @@
 import { computeSignedTriangleArea } from '../geometry/area';
 import { findLabelAnchor } from '../geometry/labelAnchor';
+import { computeDistance } from '../geometry/length';
+import { interpolateArc } from '../geometry/sphere';
 import { splitPolygon } from '../geometry/splitPolygon';
 import { subtractPolygon } from '../geometry/subtractPolygon';
 import type { LatLng, Polygon } from '../geometry/types';
@@ -16,6 +18,9 @@ export const MAX_SHARE_COUNT = 10;
 
 /** A cut-out that removes less than this fraction of the area has missed the shape. */
 const MIN_REMOVED_AREA_RATIO = 1e-6;
+
+/** Of the perimeter: about half a fingertip when the shape fills the screen. */
+const LINE_EXTENSION_RATIO = 0.015;
 
 export interface SplitTool {
   type: 'split';
@@ -66,12 +71,30 @@ function getCutDirection(shape: Shape, line: LatLng[]): [LatLng, LatLng] {
   return isShapeOnLeft ? [end, start] : [start, end];
 }
 
+/** Returns the position `extensionM` before the start of `line`. */
+function extrapolateStart(line: LatLng[], extensionM: number): LatLng {
+  const start = line[0];
+  // The direction comes from a longer stretch, because a finger wobbles as it lands or lifts.
+  const ahead = line.find((point) => computeDistance(start, point) >= extensionM);
+  return ahead ? interpolateArc(start, ahead, -extensionM / computeDistance(start, ahead)) : start;
+}
+
+/** A line from fence to fence ends just inside the outline, hidden by the fingertip. */
+function extendLine(line: LatLng[], shape: Shape): LatLng[] {
+  const extensionM = LINE_EXTENSION_RATIO * shape.lengthM;
+  const end = extrapolateStart([...line].reverse(), extensionM);
+  return [extrapolateStart(line, extensionM), ...line, end];
+}
+
 function splitAlongLine(tool: SplitTool, line: LatLng[]): Polygon[] | null {
   const { shape, method, shareCount, targetAreaM2 } = tool;
   const direction = getCutDirection(shape, line);
   switch (method) {
     case 'line':
-      return splitPolygon(shape, { method, line });
+      return (
+        splitPolygon(shape, { method, line }) ??
+        splitPolygon(shape, { method, line: extendLine(line, shape) })
+      );
     case 'equalShares':
       return splitPolygon(shape, { method, direction, shareCount });
     case 'targetArea':

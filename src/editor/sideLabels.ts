@@ -22,8 +22,8 @@ function doLabelsOverlap(a: SideLabel, b: SideLabel): boolean {
   );
 }
 
-/** Returns the label's centre beside the middle of the side, outside the outline of `path`. */
-function positionLabel(path: Point[], start: Point, end: Point, size: Size): Point {
+/** Returns the centres beside the middle of a side: outside the outline of `path`, then inside. */
+function listLabelCenters(path: Point[], start: Point, end: Point, size: Size): Point[] {
   const length = getPointDistance(start, end);
   const normal = { x: (end.y - start.y) / length, y: (start.x - end.x) / length };
   const moveFromMiddle = (distance: number): Point => ({
@@ -32,7 +32,7 @@ function positionLabel(path: Point[], start: Point, end: Point, size: Size): Poi
   });
   const halfExtent = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2;
   const direction = isPointInRing(moveFromMiddle(1), path) ? -1 : 1;
-  return moveFromMiddle(direction * (LABEL_GAP_DP + halfExtent));
+  return [direction, -direction].map((sign) => moveFromMiddle(sign * (LABEL_GAP_DP + halfExtent)));
 }
 
 /** Returns a length label for each side that has room for one on screen. */
@@ -53,10 +53,11 @@ export function createSideLabels(
       continue;
     }
     const { text, size } = describeSide(computeDistance(positions[index - 1], positions[index]));
-    const { x, y } = positionLabel(path, start, end, size);
-    const onScreenX = Math.max(size.width / 2, Math.min(viewport.frame.width - size.width / 2, x));
-    const label = { text, size, center: { x: onScreenX, y } };
-    if (!labels.some((other) => doLabelsOverlap(label, other))) {
+    const label = listLabelCenters(path, start, end, size)
+      .filter((center) => isInFrame(center, viewport.frame, -size.width / 2))
+      .map((center) => ({ text, size, center }))
+      .find((candidate) => !labels.some((other) => doLabelsOverlap(candidate, other)));
+    if (label) {
       labels.push(label);
     }
   }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   chooseOption,
@@ -65,6 +65,14 @@ describe('the view', () => {
     expect(await editor.readProject()).toMatchObject({ updatedAt, camera: { zoom: 17 } });
   });
 
+  test('lets a fling finish when the mode changes during it', async () => {
+    const { map } = await openEditor();
+    act(() => map.props.onGestureStart());
+    map.camera = { lat: 50, lng: 8, zoom: 12 };
+    await chooseOption('Polygon');
+    expect(map.camera).toEqual({ lat: 50, lng: 8, zoom: 12 });
+  });
+
   test('does not move when the mode changes the map’s padding', async () => {
     const { map } = await openEditor();
     const position = map.unproject(START);
@@ -102,7 +110,7 @@ describe('drawing', () => {
     AccessibilityInfo.announceForAccessibility.mockClear();
     await dragThrough(SQUARE);
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-      [`Area ${getChipText()}\u00a0m²`],
+      [`Area ${getChipText()} m²`],
     ]);
   });
 
@@ -113,6 +121,41 @@ describe('drawing', () => {
     pressAndMove(SQUARE.slice(0, 2));
     expect(hint).not.toBeOnTheScreen();
     await liftFinger();
+  });
+
+  test('leads from Done to the shape’s sheet', async () => {
+    await openEditor();
+    await chooseOption('Polygon');
+    await dragThrough(SQUARE);
+    await pressControl('Done');
+    await pressControl('Edit shape');
+    expect(screen.getByRole('button', { name: 'Add a name' })).toBeOnTheScreen();
+  });
+
+  test('explains how to move the map after the first stroke of a line', async () => {
+    await openEditor();
+    await chooseOption('Polyline');
+    await dragThrough(SQUARE.slice(0, 2));
+    expect(screen.getByText('Two fingers move the map')).toBeOnTheScreen();
+  });
+
+  test('a touch that the system cancels places no marker', async () => {
+    const editor = await openEditor();
+    await chooseOption('Marker');
+    pressAndMove([START]);
+    sendTouch('End', []);
+    sendTouch('Terminate', []);
+    expect((await editor.readProject()).markers).toEqual([]);
+  });
+
+  test('offers to save the draft before an export', async () => {
+    const editor = await openEditor();
+    await chooseOption('Polygon');
+    await dragThrough(SQUARE);
+    await pressControl('Export');
+    await pressControl('Save and export');
+    expect((await editor.readProject()).shapes).toHaveLength(1);
+    expect(screen.getByRole('heading', { name: 'Export' })).toBeOnTheScreen();
   });
 
   test('asks before a second field joins the first', async () => {

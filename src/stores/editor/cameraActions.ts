@@ -8,9 +8,20 @@ import type { Shape } from '../../model/shape';
 import type { Editor } from './editor';
 import type { CameraFocus } from './editorState';
 
+/** Does nothing during a drag, which projects with the viewport of its start. */
+function animateCamera(
+  { camera, gestureStore, animationDurationMs }: Editor,
+  target: Camera,
+): void {
+  const { stroke, draggedVertex, previewMarker } = gestureStore.getState();
+  if (!stroke && !draggedVertex && !previewMarker) {
+    camera.moveTo(target, animationDurationMs);
+  }
+}
+
 export function moveCamera(editor: Editor, camera: Camera): void {
   editor.store.setState({ focus: null });
-  editor.camera.moveTo(camera, editor.animationDurationMs);
+  animateCamera(editor, camera);
 }
 
 export function zoomBy(editor: Editor, zoomDelta: number): void {
@@ -24,12 +35,12 @@ export function centerOnPosition(editor: Editor, { lat, lng }: LatLng): void {
   moveCamera(editor, { lat, lng, zoom });
 }
 
-export function applyFocus({ camera, animationDurationMs }: Editor, focus: CameraFocus): void {
-  const viewport = camera.getViewport();
+export function applyFocus(editor: Editor, focus: CameraFocus): void {
+  const viewport = editor.camera.getViewport();
   const target = focus.shouldZoomIn
     ? fitCameraToBounds(focus.bounds, viewport.frame)
     : revealBounds(viewport, focus.bounds);
-  camera.moveTo(target, animationDurationMs);
+  animateCamera(editor, target);
 }
 
 /** Closes the sheet and fits the features into the space that this leaves. */

@@ -35,6 +35,10 @@ export interface CameraController {
   moveTo(camera: Camera, durationMs: number): void;
   /** Ends any movement, so that the map shows exactly `viewport`. */
   stop(): void;
+  /** Whether a gesture on the native map has moved it to a position that is not known yet. */
+  isGliding(): boolean;
+  /** Whether a gesture or `moveTo` has ever moved the camera. */
+  hasMoved(): boolean;
   startGesture(points: Point[]): CameraGestureHandler;
   handleMapGestureStart(): void;
   handleRegionSettle(region: MapRegion): void;
@@ -53,6 +57,8 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
   const getViewport = () => store.getState().viewport;
   let map: MapHandle | null = null;
   let isOverlayGestureActive = false;
+  let isGliding = false;
+  let hasMoved = false;
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function createCameraViewport(camera: Camera): Viewport {
@@ -61,6 +67,7 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
 
   function setViewport(viewport: Viewport, isMoving: boolean): void {
     clearTimeout(settleTimer);
+    isGliding = false;
     const { settledViewport } = store.getState();
     store.setState({
       viewport,
@@ -77,6 +84,8 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
   return {
     store,
     getViewport,
+    isGliding: () => isGliding,
+    hasMoved: () => hasMoved,
     attachMap(readyMap) {
       map = readyMap;
       map.setCamera(getViewport().camera);
@@ -87,9 +96,16 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
       map = null;
     },
     setFrame(nextFrame) {
-      jumpTo(reframeViewport(getViewport(), nextFrame));
+      const viewport = reframeViewport(getViewport(), nextFrame);
+      if (isGliding) {
+        // A command would send the map back to where the gesture began.
+        store.setState({ viewport });
+      } else {
+        jumpTo(viewport);
+      }
     },
     moveTo(camera, durationMs) {
+      hasMoved = true;
       const viewport = createCameraViewport(camera);
       if (!map || durationMs === 0 || isSameView(getViewport(), viewport)) {
         jumpTo(viewport);
@@ -110,6 +126,7 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
     startGesture(startPoints) {
       const startViewport = getViewport();
       isOverlayGestureActive = true;
+      hasMoved = true;
       clearTimeout(settleTimer);
       return {
         move(points) {
@@ -124,6 +141,8 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
       };
     },
     handleMapGestureStart() {
+      isGliding = true;
+      hasMoved = true;
       clearTimeout(settleTimer);
       store.setState({ isMoving: true });
     },

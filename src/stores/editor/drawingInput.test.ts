@@ -203,6 +203,13 @@ describe('corners', () => {
     expect(getShapes()[0].points).toHaveLength(4);
   });
 
+  test('a single stray corner is dropped in Select mode', async () => {
+    const { editor, tap, getState } = await createCornerSession();
+    tap(START);
+    setMode(editor, 'select');
+    expect(getState().draft).toBeNull();
+  });
+
   test('a drag pans the map and adds nothing', async () => {
     const { drag, toScreen, getState } = await createCornerSession();
     const { x } = toScreen(PLOT_A[0]);

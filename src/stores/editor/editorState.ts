@@ -91,6 +91,16 @@ export function getDrawingKind({ mode, tool }: EditorState): ShapeKind | null {
   return mode === 'polygon' || mode === 'polyline' ? mode : null;
 }
 
+/** Hides a swipe that only gave a split its direction, because it would read as the cut. */
+export function getShownDraft({ draft, tool, toolResult }: EditorState): Draft | null {
+  return tool?.type === 'split' && tool.method !== 'line' && toolResult?.pieces ? null : draft;
+}
+
+/** A walk's closing edge runs along its first side, so its crossings mean nothing until it ends. */
+export function getShownCrossing({ draftCrossing, walkStatus, sheet }: EditorState): LatLng | null {
+  return walkStatus === 'recording' || sheet ? null : draftCrossing;
+}
+
 export function getSelectedShape({ sheet }: EditorState): Shape | null {
   return sheet?.type === 'shape' ? sheet.shape : null;
 }

@@ -41,17 +41,9 @@ export async function showMyLocation(editor: Editor): Promise<void> {
 
 /** Centres a new project on the device, unless the user has moved the map or begun to draw. */
 export async function locateNewProject(editor: Editor): Promise<void> {
-  const initialViewport = editor.camera.store.getState().settledViewport;
   const result = await findLocation(editor);
-  const { settledViewport, isMoving } = editor.camera.store.getState();
   const { draft, canUndo } = editor.store.getState();
-  const hasUserStarted =
-    settledViewport !== initialViewport ||
-    isMoving ||
-    canUndo ||
-    draft !== null ||
-    editor.gestureStore.getState().stroke !== null;
-  if (typeof result !== 'string' && !hasUserStarted) {
+  if (typeof result !== 'string' && !editor.camera.hasMoved() && !canUndo && !draft) {
     centerOnPosition(editor, result);
   }
 }

@@ -12,8 +12,8 @@ import { moveCamera } from './cameraActions';
 import type { Editor } from './editor';
 import type { CameraFocus, EditorSheet } from './editorState';
 
-/** A tapped shape that needs this much zooming out to fit is being worked on close up. */
-const MAX_REVEAL_ZOOM_DELTA = 1.5;
+/** A tapped shape that is larger than the screen is being worked on close up, and keeps the zoom. */
+const MAX_REVEAL_ZOOM_DELTA = 0.5;
 
 /** Markers within this many degrees (about 1 m) overlap at every zoom. */
 const INSEPARABLE_SPAN_DEGREES = 1e-5;

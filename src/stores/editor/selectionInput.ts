@@ -1,6 +1,7 @@
 import { createHandles, HANDLE_HIT_RADIUS_DP, type Handle } from '../../editor/handles';
 import { getPinBodyCenter } from '../../editor/hitTesting';
 import { createHandleMover, insertVertex } from '../../editor/reshape';
+import { estimateMeasurement } from '../../editor/runningMeasurement';
 import { findNearest } from '../../editor/screenGeometry';
 import type { DragHandler } from '../../editor/touchRecognizer';
 import { getPointDistance } from '../../geometry/planar';
@@ -28,7 +29,8 @@ function startHandleDrag(editor: Editor, shape: Shape, handle: Handle, start: Po
     move(point) {
       const offset = { x: point.x - start.x, y: point.y - start.y };
       const draggedVertex = { x: handle.point.x + offset.x, y: handle.point.y + offset.y };
-      previewShape = moveHandle(offset);
+      const movedShape = moveHandle(offset);
+      previewShape = { ...movedShape, ...estimateMeasurement(movedShape) };
       editor.gestureStore.setState({ previewShape, draggedVertex });
     },
     end(isInterrupted) {

@@ -75,6 +75,15 @@ describe('split', () => {
     expect(pieces[0].points).toContainEqual(PLOT_A[1]);
   });
 
+  test('accepts a line that ends just inside the outline', async () => {
+    const { trace, getState } = await startOnPlotA(startSplit);
+    trace([
+      { lat: 46.00002, lng: 14.0004 },
+      { lat: 46.00098, lng: 14.0004 },
+    ]);
+    expectAreas(getState().toolResult.pieces, [5_153.35, 3_435.57]);
+  });
+
   test('reports a line that does not cross', async () => {
     const { trace, getState } = await startOnPlotA(startSplit);
     trace(createMeridian(14.0012));

@@ -10,12 +10,12 @@ import { pauseWalk } from './walkActions';
 function startTool(editor: Editor, tool: LandTool): void {
   pauseWalk(editor);
   closeSheet(editor);
-  editor.store.setState(({ inputMethod }) => ({
+  editor.store.setState({
     ...createDraftState(null, tool),
     tool,
-    inputMethod: inputMethod === 'gpsTrack' ? 'freehand' : inputMethod,
+    inputMethod: 'freehand',
     focus: { bounds: getShapeBounds(tool.shape), shouldZoomIn: true },
-  }));
+  });
 }
 
 export function startCutOut(editor: Editor, shape: Shape): void {

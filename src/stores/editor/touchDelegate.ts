@@ -63,7 +63,11 @@ function startDrag(editor: Editor, start: Point): DragHandler | null {
 
 export function createTouchDelegate(editor: Editor): TouchDelegate {
   return {
-    handleTap: (point) => handleTap(editor, point),
+    handleTap(point) {
+      if (!editor.camera.isGliding()) {
+        handleTap(editor, point);
+      }
+    },
     startDrag: (start) => startDrag(editor, start),
     startCameraGesture(points) {
       editor.store.setState({ focus: null });

@@ -13,7 +13,7 @@ import {
   ROW_GAP,
   TOOLBAR_PADDING,
 } from '../layout';
-import { DraftActions, WalkButton } from './DraftActions';
+import { DraftActions, EditButton, WalkButton } from './DraftActions';
 import { HistoryControls } from './HistoryControls';
 import { InputMethodControl } from './InputMethodControl';
 import { ModeToolbar } from './ModeToolbar';
@@ -23,6 +23,7 @@ export function Dock() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const draft = useEditorState((state) => state.draft);
+  const savedShape = useEditorState((state) => state.savedShape);
   const isDrawingMode = useEditorState((state) => getDrawingKind(state) !== null);
   const isWalking = useEditorState(
     (state) =>
@@ -38,6 +39,7 @@ export function Dock() {
             <>
               <HistoryControls />
               {isWalking && <WalkButton />}
+              {savedShape && <EditButton shape={savedShape} />}
             </>
           )}
         </View>

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -9,8 +10,10 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { hasSeveralSteps } from '../../../editor/draft';
 import type { Draft } from '../../../model/draft';
+import type { Shape } from '../../../model/shape';
 import { completeDraft, discardDraft, undoDraft } from '../../../stores/editor/draftActions';
 import { useEditor, useEditorState } from '../../../stores/editor/editorContext';
+import { selectShape } from '../../../stores/editor/selectionActions';
 import { pauseWalk, startWalk } from '../../../stores/editor/walkActions';
 import { SHADOWS, SPACING } from '../../../theme/tokens';
 import { ACTION_ROW_HEIGHT } from '../layout';
@@ -40,6 +43,30 @@ export function WalkButton() {
       variant={isRecording ? 'floating' : 'primary'}
       label={label}
       onPress={toggleWalk}
+      style={styles.button}
+    />
+  );
+}
+
+/** Leads from the shape that was just saved to its name, style and tools. */
+export function EditButton({ shape }: { shape: Shape }) {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const isWalking = useEditorState((state) => state.inputMethod === 'gpsTrack');
+  const select = () => selectShape(editor, shape);
+  return isWalking ? (
+    <IconButton
+      icon={Pencil}
+      variant="floating"
+      accessibilityLabel={t('editor.editShape')}
+      onPress={select}
+    />
+  ) : (
+    <Button
+      icon={Pencil}
+      variant="floating"
+      label={t('editor.editShape')}
+      onPress={select}
       style={styles.button}
     />
   );

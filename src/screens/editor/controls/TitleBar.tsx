@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import List from 'lucide-react-native/icons/list';
-import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { getUnpaddedCamera } from '../../../geometry/camera';
 import { useEditor, useEditorState } from '../../../stores/editor/editorContext';
 import { getSelectedId } from '../../../stores/editor/editorState';
-import { closeSheet, openSheet } from '../../../stores/editor/selectionActions';
+import { openSheet } from '../../../stores/editor/selectionActions';
 import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { RADII, SHADOWS, SPACING } from '../../../theme/tokens';
 import { ROW_GAP, TITLE_BAR_HEIGHT } from '../layout';
+import { ExportButton } from './ExportButton';
 import { HistoryControls } from './HistoryControls';
 
 export function TitleBar({ name }: { name: string }) {
@@ -26,14 +25,6 @@ export function TitleBar({ name }: { name: string }) {
   const showsHistory = useEditorState(
     (state) => getSelectedId(state) !== null && (state.canUndo || state.canRedo),
   );
-
-  function openExport(): void {
-    closeSheet(editor);
-    navigation.navigate('Export', {
-      projectId: editor.document.projectId,
-      camera: getUnpaddedCamera(editor.camera.getViewport()),
-    });
-  }
 
   return (
     <View style={styles.bar}>
@@ -59,16 +50,7 @@ export function TitleBar({ name }: { name: string }) {
         </Text>
         <List size={20} color={colors.textSecondary} />
       </Touchable>
-      {showsHistory ? (
-        <HistoryControls />
-      ) : (
-        <IconButton
-          icon={Share}
-          variant="floating"
-          accessibilityLabel={t('imageExport.title')}
-          onPress={openExport}
-        />
-      )}
+      {showsHistory ? <HistoryControls /> : <ExportButton />}
     </View>
   );
 }

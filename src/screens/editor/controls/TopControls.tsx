@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { UnsavedChangesBanner } from '../../../components/UnsavedChangesBanner';
 import { useIsOffline } from '../../../services/useIsOffline';
 import { useEditor, useEditorState, useGestureState } from '../../../stores/editor/editorContext';
+import { getShownCrossing } from '../../../stores/editor/editorState';
 import { RADII, SHADOWS } from '../../../theme/tokens';
 import { MAP_MARGIN, MAX_CONTROLS_WIDTH, ROW_GAP } from '../layout';
 import { ToolStatus } from '../tools/ToolStatus';
@@ -27,7 +28,7 @@ export function TopControls({ name, haveTilesFailed }: TopControlsProps) {
   const { document } = useEditor();
   const isOffline = useIsOffline();
   const tool = useEditorState((state) => state.tool);
-  const hasCrossing = useEditorState((state) => state.draftCrossing !== null && !state.sheet);
+  const hasCrossing = useEditorState((state) => getShownCrossing(state) !== null);
   const hasSelectedVertex = useEditorState((state) => state.selectedVertex !== null);
   const isDraggingVertex = useGestureState((state) => state.draggedVertex !== null);
   // These take the title bar's place, so that they do not cover the shape being worked on.

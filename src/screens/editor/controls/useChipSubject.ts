@@ -1,4 +1,3 @@
-import { estimateMeasurement } from '../../../editor/runningMeasurement';
 import type { ShapeKind, ShapeMeasurement } from '../../../model/shape';
 import type { Unit } from '../../../model/units';
 import { useEditorState, useGestureState } from '../../../stores/editor/editorContext';
@@ -15,21 +14,19 @@ interface ChipSubject extends ShapeMeasurement {
 export function useChipSubject(): ChipSubject | null {
   const { stroke, previewShape, draggedVertex } = useGestureState((state) => state);
   const state = useEditorState((currentState) => currentState);
-  const { draft, draftShape, draftUnits, savedShape, sheet, walkStatus } = state;
+  const { draftShape, draftUnits, savedShape, sheet, walkStatus } = state;
   const drawingKind = getDrawingKind(state);
 
   if (previewShape && draggedVertex) {
-    return { ...previewShape, ...estimateMeasurement(previewShape), isLive: true };
+    return { ...previewShape, isLive: true };
   }
   if (stroke && drawingKind) {
     const displayUnit = draftUnits[drawingKind];
     return { ...stroke.getMeasurement(), kind: drawingKind, displayUnit, isLive: true };
   }
-  if (draft && !sheet) {
-    const { kind } = draft;
-    const measurement = draftShape ?? { areaM2: kind === 'polygon' ? 0 : null, lengthM: 0 };
+  if (draftShape && !sheet) {
     const isLive = walkStatus === 'recording';
-    return { ...measurement, kind, displayUnit: draftUnits[kind], isLive };
+    return { ...draftShape, displayUnit: draftUnits[draftShape.kind], isLive };
   }
   return savedShape && { ...savedShape, isLive: false };
 }

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { getDraftEnd } from '../../../editor/draft';
 import { isInFrame } from '../../../editor/screenGeometry';
-import type { Viewport } from '../../../geometry/viewport';
-import { projectToScreen } from '../../../geometry/viewport';
+import { projectToScreen, type Viewport } from '../../../geometry/viewport';
 import type { Draft } from '../../../model/draft';
 import { PALETTE } from '../../../model/palette';
 import { POINT_DIAMETERS } from '../../../model/settings';
 import { useCameraState, useEditorState } from '../../../stores/editor/editorContext';
+import { getShownCrossing, getShownDraft } from '../../../stores/editor/editorState';
 import { RADII } from '../../../theme/tokens';
 import { useDraftStyle } from './draftMapShapes';
 import { getAnchoredStyle, OverlayLayer } from './OverlayParts';
@@ -18,7 +18,7 @@ const CROSSING_RING_SIZE = { width: 30, height: 30 };
 
 function DraftMarks({ draft, viewport }: { draft: Draft; viewport: Viewport }) {
   const draftShape = useEditorState((state) => state.draftShape);
-  const crossing = useEditorState((state) => state.draftCrossing);
+  const crossing = useEditorState(getShownCrossing);
   const { strokeColor } = useDraftStyle(draft.kind);
   const corners = draft.segments.flatMap(({ method, points }) =>
     method === 'vertex' ? points : [],
@@ -52,10 +52,11 @@ function DraftMarks({ draft, viewport }: { draft: Draft; viewport: Viewport }) {
 
 /** The draft's corners, side lengths and crossing. They would lag behind a moving map. */
 export function DraftLayer() {
-  const draft = useEditorState((state) => state.draft);
+  const draft = useEditorState(getShownDraft);
   const viewport = useCameraState((state) => state.settledViewport);
+  const isSheetOpen = useEditorState((state) => state.sheet !== null);
   const isMoving = useCameraState((state) => state.isMoving);
-  return draft && !isMoving && <DraftMarks draft={draft} viewport={viewport} />;
+  return draft && !isMoving && !isSheetOpen && <DraftMarks draft={draft} viewport={viewport} />;
 }
 
 const styles = StyleSheet.create({

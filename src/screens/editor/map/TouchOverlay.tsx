@@ -14,6 +14,7 @@ interface TouchOverlayProps {
 export function TouchOverlay({ isMapUsable, children }: TouchOverlayProps) {
   const editor = useEditor();
   const [recognizer] = useState(() => createTouchRecognizer(createTouchDelegate(editor)));
+  const [isResponding, setIsResponding] = useState(false);
   // Marker mode needs the finger's own position, which the map does not report over a label.
   const needsAllTouches = useEditorState(
     (state) => getDrawingKind(state) !== null || state.mode === 'marker',
@@ -25,19 +26,30 @@ export function TouchOverlay({ isMapUsable, children }: TouchOverlayProps) {
     );
   }
 
+  /** Also cancels a gesture that the system took, or whose last touch was never delivered. */
+  function setResponding(value: boolean): void {
+    recognizer.cancel();
+    setIsResponding(value);
+  }
+
+  // During a drag of a handle, a second finger must not reach the native map.
+  const passesTouches = isMapUsable && !needsAllTouches && !isResponding;
   return (
     <View
       testID="touch-overlay"
-      style={[styles.overlay, isMapUsable && !needsAllTouches && styles.passThrough]}
+      style={[styles.overlay, passesTouches && styles.passThrough]}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      // Ends a gesture whose last touch was never delivered.
-      onResponderGrant={recognizer.cancel}
+      onResponderGrant={() => setResponding(true)}
       onResponderStart={updateTouches}
       onResponderMove={updateTouches}
-      onResponderEnd={updateTouches}
-      onResponderRelease={() => recognizer.updateTouches([])}
-      onResponderTerminate={recognizer.cancel}
+      // A touch that the system cancels also ends here, before it is reported as terminated.
+      onResponderEnd={(event) => event.nativeEvent.touches.length > 0 && updateTouches(event)}
+      onResponderRelease={() => {
+        recognizer.updateTouches([]);
+        setResponding(false);
+      }}
+      onResponderTerminate={() => setResponding(false)}
     >
       {children}
     </View>

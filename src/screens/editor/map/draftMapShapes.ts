@@ -1,4 +1,4 @@
-import { getDraftGaps, getDraftPoints, splitDraftAtGaps } from '../../../editor/draft';
+import { getDraftEnd, getDraftGaps, getDraftStart, splitDraftAtGaps } from '../../../editor/draft';
 import { densifyPath } from '../../../geometry/densify';
 import type { LatLng } from '../../../geometry/types';
 import type { Draft } from '../../../model/draft';
@@ -38,13 +38,12 @@ export function createDraftMapShapes(
     holes: [],
   });
 
-  const points = draftShape?.points ?? getDraftPoints(draft);
   const isPolygon = draftShape?.kind === 'polygon';
   const gaps = getDraftGaps(draft);
-  const solidPaths = gaps.length > 0 ? splitDraftAtGaps(draft) : [points];
-  const dashedPaths = isPolygon ? [...gaps, [points[points.length - 1], points[0]]] : gaps;
+  const solidPaths = splitDraftAtGaps(draft);
+  const dashedPaths = isPolygon ? [...gaps, [getDraftEnd(draft), getDraftStart(draft)]] : gaps;
   return [
-    ...(isPolygon ? [{ ...createPart('polygon', points), strokeWidth: 0 }] : []),
+    ...(isPolygon ? [{ ...createPart('polygon', draftShape.points), strokeWidth: 0 }] : []),
     ...solidPaths.filter((path) => path.length > 1).map((path) => createPart('polyline', path)),
     ...dashedPaths.map((path) => ({ ...createPart('polyline', path), isDashed: true })),
   ];

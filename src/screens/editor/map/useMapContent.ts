@@ -9,7 +9,11 @@ import {
   useGestureState,
   useScene,
 } from '../../../stores/editor/editorContext';
-import { getSelectedMarker, getSelectedShape } from '../../../stores/editor/editorState';
+import {
+  getSelectedMarker,
+  getSelectedShape,
+  getShownDraft,
+} from '../../../stores/editor/editorState';
 import { usePreviewPieces } from '../tools/usePreviewPieces';
 import { createDraftMapShapes, useDraftStyle } from './draftMapShapes';
 import { createDotAnnotation } from './PositionDot';
@@ -18,7 +22,7 @@ import { createDotAnnotation } from './PositionDot';
 const MAX_MOUNTED_SHAPE_COUNT = 2_000;
 
 function useDraftMapShapes(): MapShape[] {
-  const draft = useEditorState((state) => state.draft);
+  const draft = useEditorState(getShownDraft);
   const draftShape = useEditorState((state) => state.draftShape);
   const detachedSegment = useEditorState((state) => state.detachedSegment);
   const style = useDraftStyle(draft?.kind ?? 'polygon');

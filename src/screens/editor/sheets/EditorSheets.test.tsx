@@ -67,6 +67,18 @@ describe('the shape sheet', () => {
     expect((await editor.readProject()).shapes[0].strokeWidth).toBe(3);
   });
 
+  test.each([
+    [PALETTE.orange, PALETTE.blue],
+    [PALETTE.black, PALETTE.black],
+  ])(
+    'a blue fill turns the outline %s of an orange shape into %s',
+    async (strokeColor, expected) => {
+      const editor = await selectPlotA({ strokeColor });
+      await chooseOption('Blue');
+      expect((await editor.readProject()).shapes[0].strokeColor).toBe(expected);
+    },
+  );
+
   test('gives the next shape the last style used', async () => {
     const editor = await selectPlotA();
     await chooseOption('Blue');

@@ -11,6 +11,7 @@ import { useEditor } from '../../../stores/editor/editorContext';
 import { SPACING } from '../../../theme/tokens';
 import { ContentsActions } from './ContentsActions';
 import { FeatureList, useListSheetHeight } from './FeatureList';
+import { GoToCoordinatesDialog } from './GoToCoordinatesDialog';
 import { MeasurementSums } from './MeasurementSums';
 import { SheetHeader, type EditorSheetProps } from './SheetHeader';
 
@@ -31,6 +32,8 @@ export function FeatureListSheet({
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => searchFeatures(features, deferredQuery), [features, deferredQuery]);
   const isEmpty = features.length === 0;
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const actions = <ContentsActions onGoToCoordinates={() => setIsDialogOpen(true)} />;
 
   useEffect(() => document.subscribe(() => setContents(listFeatures(document))), [document]);
 
@@ -46,16 +49,25 @@ export function FeatureListSheet({
           />
         )}
       </View>
-      <ContentsActions isProjectEmpty={isEmpty} />
       {isEmpty ? (
-        <EmptyState
-          title={t('editor.contents.emptyTitle')}
-          message={t('editor.contents.emptyMessage')}
-        />
+        <>
+          {actions}
+          <EmptyState
+            title={t('editor.contents.emptyTitle')}
+            message={t('editor.contents.emptyMessage')}
+          />
+        </>
       ) : (
         <FeatureList
           features={matches}
-          header={matches === features ? <MeasurementSums shapes={shapes} /> : null}
+          header={
+            matches === features ? (
+              <>
+                {actions}
+                <MeasurementSums shapes={shapes} />
+              </>
+            ) : null
+          }
           emptyState={
             <Text color="textSecondary" style={styles.noMatches}>
               {t('editor.contents.noMatches')}
@@ -63,6 +75,7 @@ export function FeatureListSheet({
           }
         />
       )}
+      {isDialogOpen && <GoToCoordinatesDialog onClose={() => setIsDialogOpen(false)} />}
     </Sheet>
   );
 }

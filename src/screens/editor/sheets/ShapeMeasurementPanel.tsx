@@ -5,35 +5,48 @@ import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { getShapeQuantity, getUnitsOfKind } from '../../../model/quantity';
 import type { Shape } from '../../../model/shape';
-import { useEditor } from '../../../stores/editor/editorContext';
+import { useEditor, useGestureState } from '../../../stores/editor/editorContext';
 import { updateShape } from '../../../stores/editor/featureActions';
 import { useSettings } from '../../../stores/settingsStore';
 import { SPACING } from '../../../theme/tokens';
+
+/** Follows a vertex while it is dragged. */
+function MeasurementRow({ savedShape }: { savedShape: Shape }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const shape = useGestureState(
+    (state) => (state.draggedVertex && state.previewShape) ?? savedShape,
+  );
+  const settings = useSettings((currentSettings) => currentSettings);
+  const quantity = getShapeQuantity(shape, settings);
+  const perimeter = { baseValue: shape.lengthM, unit: settings.lengthUnit };
+  return (
+    <View style={styles.row}>
+      <View accessible style={styles.quantity}>
+        <Text testID="sheet-value" variant="display">
+          {formatter.formatValue(quantity)}
+        </Text>
+        <Text variant="heading" color="textSecondary">
+          {formatter.getUnitSymbol(quantity.unit)}
+        </Text>
+      </View>
+      {shape.kind === 'polygon' && (
+        <Text variant="control" color="textSecondary">
+          {t('editor.perimeter', { value: formatter.formatQuantity(perimeter) })}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 export function ShapeMeasurementPanel({ shape }: { shape: Shape }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const editor = useEditor();
-  const settings = useSettings((currentSettings) => currentSettings);
-  const quantity = getShapeQuantity(shape, settings);
-  const perimeter = { baseValue: shape.lengthM, unit: settings.lengthUnit };
+  const currentUnit = useSettings((settings) => getShapeQuantity(shape, settings).unit);
   return (
     <>
-      <View style={styles.row}>
-        <View accessible style={styles.quantity}>
-          <Text testID="sheet-value" variant="display">
-            {formatter.formatValue(quantity)}
-          </Text>
-          <Text variant="heading" color="textSecondary">
-            {formatter.getUnitSymbol(quantity.unit)}
-          </Text>
-        </View>
-        {shape.kind === 'polygon' && (
-          <Text variant="control" color="textSecondary">
-            {t('editor.perimeter', { value: formatter.formatQuantity(perimeter) })}
-          </Text>
-        )}
-      </View>
+      <MeasurementRow savedShape={shape} />
       <SegmentedControl
         accessibilityLabel={t('editor.unit')}
         options={getUnitsOfKind(shape.kind).map((unit) => ({
@@ -41,7 +54,7 @@ export function ShapeMeasurementPanel({ shape }: { shape: Shape }) {
           label: formatter.getUnitSymbol(unit),
           accessibilityLabel: formatter.getUnitName(unit),
         }))}
-        value={quantity.unit}
+        value={currentUnit}
         onChange={(displayUnit) => updateShape(editor, shape.id, { displayUnit })}
       />
     </>

@@ -71,12 +71,17 @@ interface ShapeStyleControlsProps {
 
 export function ShapeStyleControls({ shape, colorField }: ShapeStyleControlsProps) {
   const editor = useEditor();
+  // An outline in the fill's colour keeps matching it.
+  const createColorPatch = (color: string): Partial<ShapeStyle> =>
+    colorField === 'fillColor' && shape.strokeColor === shape.fillColor
+      ? { fillColor: color, strokeColor: color }
+      : { [colorField]: color };
   return (
     <View>
       <ColorPicker
         layout="row"
         value={shape[colorField]}
-        onChange={(color) => setShapeStyle(editor, shape, { [colorField]: color })}
+        onChange={(color) => setShapeStyle(editor, shape, createColorPatch(color))}
       />
       <OpacitySlider shape={shape} />
       <WidthSlider shape={shape} />

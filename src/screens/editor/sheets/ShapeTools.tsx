@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { computeEllipsoidArea } from '../../../geometry/area';
+import { getShapeName } from '../../../i18n/featureNames';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { Shape } from '../../../model/shape';
 import { useEditor } from '../../../stores/editor/editorContext';
@@ -51,7 +52,7 @@ export function ShapeTools({ shape }: { shape: Shape }) {
           variant="tonal"
           icon={SquareSplitHorizontal}
           label={t('editor.tools.split')}
-          onPress={() => startSplit(editor, shape)}
+          onPress={() => startSplit(editor, { ...shape, name: getShapeName(shape, t) })}
           style={styles.button}
         />
       </View>

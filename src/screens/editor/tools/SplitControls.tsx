@@ -44,7 +44,7 @@ function ShareCountStepper({ tool: { shareCount } }: { tool: SplitTool }) {
         disabled={shareCount === MIN_SHARE_COUNT}
         onPress={() => updateSplitTool(editor, { shareCount: shareCount - 1 })}
       />
-      <Text aria-live="polite" variant="heading" style={styles.count}>
+      <Text accessibilityLiveRegion="polite" variant="heading" style={styles.count}>
         {shareCount}
       </Text>
       <IconButton
