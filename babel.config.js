@@ -3,7 +3,7 @@ module.exports = {
   plugins: [
     // Required by @formatjs/intl-pluralrules.
     '@babel/plugin-transform-class-static-block',
-    // Required by zod.
+    // Required by clipper2-ts and htmlparser2.
     '@babel/plugin-transform-export-namespace-from',
     // Must be the last plugin.
     'react-native-worklets/plugin',
