@@ -6,14 +6,18 @@ import { getDraftEnd, getDraftPoints, getLastSegment } from './draft';
 
 const CONTINUATION_RADIUS_DP = 44;
 
-/** A loop's ends are closer together than this fraction of its greatest reach from its start. */
+/** A loop returns to within this fraction of its greatest distance from its start. */
 const MAX_LOOP_GAP_RATIO = 0.35;
 
 /** Whether the path leaves its start and comes back to it. */
 export function isLoop(points: LatLng[], viewport: Viewport): boolean {
   const path = projectPathToScreen(viewport, points);
-  const reach = path.reduce((max, point) => Math.max(max, getPointDistance(path[0], point)), 0);
-  const gap = getPointDistance(path[0], path[path.length - 1]);
+  const distances = path.map((point) => getPointDistance(path[0], point));
+  const reach = distances.reduce((max, distance) => Math.max(max, distance));
+  // The closest approach after the farthest point, since the path may run on past its start.
+  const gap = distances
+    .slice(distances.indexOf(reach))
+    .reduce((min, distance) => Math.min(min, distance));
   return gap < Math.min(CONTINUATION_RADIUS_DP, reach * MAX_LOOP_GAP_RATIO);
 }
 

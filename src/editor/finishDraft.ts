@@ -1,3 +1,4 @@
+import { computeDistance } from '../geometry/length';
 import { trimClosingOvershoot } from '../geometry/overshoot';
 import { estimateRing } from '../geometry/ringEstimate';
 import { simplifyPath, simplifyToPointCount } from '../geometry/simplify';
@@ -10,6 +11,8 @@ import { getDraftPoints, getLastSegment } from './draft';
 
 /** Bounds the area lost to simplification. A fixed 1 m tolerance loses 9 % of a 10 m garden. */
 const MAX_AREA_LOSS_RATIO = 0.005;
+
+const MIN_WIDTH_M = 0.01;
 
 function getAreaToleranceM(draft: Draft): number {
   if (draft.kind === 'polyline') {
@@ -28,13 +31,39 @@ function simplifyDraft(draft: Draft): LatLng[] {
   return simplifyToPointCount(paths, MAX_SHAPE_POINT_COUNT).flat();
 }
 
-/** Returns the shape that `draft` saves as, or null when it has too few distinct points. */
+function closeRing(draft: Draft, path: LatLng[]): LatLng[] {
+  const { maxOvershootM, points: lastPoints } = getLastSegment(draft);
+  if (maxOvershootM === 0) {
+    return path;
+  }
+  const ring = trimClosingOvershoot(path, maxOvershootM);
+  if (draft.segments[0].method !== 'vertex' || ring[0] === path[0]) {
+    return ring;
+  }
+  // The trim closed the ring beside a placed vertex, which must stay: the tail gives way instead.
+  let endIndex = path.length;
+  while (
+    path[endIndex - 1] !== lastPoints[0] &&
+    computeDistance(path[0], path[endIndex - 1]) < maxOvershootM
+  ) {
+    endIndex -= 1;
+  }
+  return path.slice(0, endIndex);
+}
+
+/** Whether a polygon is narrower than its input can resolve, as after one straight stroke. */
+function isSliver(draft: Draft, { areaM2, lengthM }: ShapeMeasurement): boolean {
+  const { method, maxToleranceM } = getLastSegment(draft);
+  const minWidthM = method === 'freehand' ? maxToleranceM : MIN_WIDTH_M;
+  return areaM2 !== null && (2 * areaM2) / lengthM < minWidthM;
+}
+
+/** Returns the shape that `draft` saves as, or null when it is too short to be one. */
 export function finishDraft(draft: Draft): (ShapeGeometry & ShapeMeasurement) | null {
   const { kind } = draft;
-  const { maxOvershootM } = getLastSegment(draft);
   const path = simplifyDraft(draft);
-  const points =
-    kind === 'polygon' && maxOvershootM > 0 ? trimClosingOvershoot(path, maxOvershootM) : path;
+  const points = kind === 'polygon' ? closeRing(draft, path) : path;
   const geometry = normalizeGeometry({ kind, points, holes: [] });
-  return geometry && { ...geometry, ...measureShape(geometry) };
+  const shape = geometry && { ...geometry, ...measureShape(geometry) };
+  return shape && !isSliver(draft, shape) ? shape : null;
 }

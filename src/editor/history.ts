@@ -36,8 +36,11 @@ export function createHistory(document: ProjectDocument, onChange?: () => void):
       return;
     }
     isReplaying = true;
-    target.push(document.applyEdit(edit));
-    isReplaying = false;
+    try {
+      target.push(document.applyEdit(edit));
+    } finally {
+      isReplaying = false;
+    }
     onChange?.();
   }
 

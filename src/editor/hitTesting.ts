@@ -1,6 +1,6 @@
 import type { MarkerCluster } from '../geometry/clustering';
 import { densifyPath } from '../geometry/densify';
-import { getDistanceToSegment, getPointDistance, isPointInRing } from '../geometry/planar';
+import { getDistanceToSegment, getPointDistance, isPointInPolygon } from '../geometry/planar';
 import type { Point } from '../geometry/types';
 import { projectPathToScreen, projectToScreen, type Viewport } from '../geometry/viewport';
 import type { Marker } from '../model/marker';
@@ -11,6 +11,8 @@ import { filterShapesNear, findNearest } from './screenGeometry';
 
 const CLUSTER_HIT_RADIUS_DP = 26;
 const PIN_HIT_RADIUS_DP = 22;
+/** Reaches the centre of the name label below a pin, where the map reports a tap on it. */
+const TIP_HIT_RADIUS_DP = 16;
 const LINE_HIT_DISTANCE_DP = 16;
 
 /** How far above its tip a pin's body is centred. */
@@ -37,7 +39,8 @@ function findMarkerHit(markers: Marker[], viewport: Viewport, point: Point): Hit
   const tips = markers.map((marker) => ({ marker, point: projectToScreen(viewport, marker) }));
   const hitTip =
     findNearest(tips, point, ANCHOR_TOLERANCE_DP) ??
-    findNearest(tips, { x: point.x, y: point.y + PIN_BODY_OFFSET_DP }, PIN_HIT_RADIUS_DP);
+    findNearest(tips, { x: point.x, y: point.y + PIN_BODY_OFFSET_DP }, PIN_HIT_RADIUS_DP) ??
+    findNearest(tips, point, TIP_HIT_RADIUS_DP);
   if (!hitTip) {
     return null;
   }
@@ -80,16 +83,13 @@ interface ShapeCandidate {
 
 function createCandidate(shape: Shape, viewport: Viewport, point: Point): ShapeCandidate {
   const isClosed = shape.kind === 'polygon';
-  const [outline, ...holes] = getRings(shape).map((ring) =>
+  const rings = getRings(shape).map((ring) =>
     projectPathToScreen(viewport, densifyPath(ring, isClosed)),
   );
   return {
     shape,
-    outlineDistance: getDistanceToPath(point, outline, isClosed),
-    containsPoint:
-      isClosed &&
-      isPointInRing(point, outline) &&
-      !holes.some((hole) => isPointInRing(point, hole)),
+    outlineDistance: getDistanceToPath(point, rings[0], isClosed),
+    containsPoint: isClosed && isPointInPolygon(point, rings),
   };
 }
 

@@ -35,7 +35,7 @@ export function createSceneIndex(features: ProjectFeatures, viewport: Viewport):
     getScene: () => ({ shapes, ...grid.getItems() }),
     getClusterMembers: (clusterKey) => grid.getMembers(clusterKey),
     applyEdit(edit, inverse) {
-      inverse.putMarkers?.forEach((marker) => grid.remove(marker));
+      grid.remove(inverse.putMarkers ?? []);
       edit.putMarkers?.forEach((marker) => grid.add(marker));
       if (edit.putShapes?.length || edit.deleteShapeIds?.length) {
         shapes = Array.from(features.shapes.values()).filter(isNearby);

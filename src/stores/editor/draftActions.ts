@@ -58,15 +58,15 @@ export function undoDraft(editor: Editor): void {
 }
 
 export function discardDraft(editor: Editor): void {
-  const { draft, tool } = editor.store.getState();
+  const { draft } = editor.store.getState();
   setDraft(editor, null);
   editor.store.setState(WALK_ENDED);
   editor.notify({
     type: 'draftDiscarded',
     undo() {
       const state = editor.store.getState();
-      if (!state.draft && state.tool === tool) {
-        setDraft(editor, draft);
+      if (draft && !state.tool) {
+        setDraft(editor, { ...draft, kind: getDrawingKind(state) ?? draft.kind });
       }
     },
   });

@@ -60,6 +60,14 @@ describe('freehand', () => {
     expectWithinRatio(getShapes()[0].areaM2, 4_294.46, 1e-4);
   });
 
+  test('a straight stroke is too short for a polygon, and stays as a draft', async () => {
+    const { editor, drag, notices, getState } = await createSession({ mode: 'polygon' });
+    drag(SQUARE.slice(0, 2));
+    completeDraft(editor);
+    expect(notices).toEqual([{ type: 'shapeTooShort' }]);
+    expect(getState().draft).not.toBeNull();
+  });
+
   test('a very long stroke is simplified to the limits without losing its end', async () => {
     const { drag, toScreen, getState } = await createSession({ mode: 'polyline' });
     const zigZag = Array.from({ length: 6_000 }, (_, index) => ({
@@ -85,6 +93,11 @@ describe('several strokes', () => {
   test.each([
     ['starts elsewhere', SQUARE.slice(0, 3), DISTANT_SQUARE.slice(0, 2)],
     ['starts where a closed outline ends', SQUARE, [START, offsetPoint(START, -50, 0)]],
+    [
+      'follows an outline that ran far past its start',
+      [...SQUARE, offsetPoint(START, 50, 1)],
+      [offsetPoint(START, 50, 0), offsetPoint(START, 50, -80)],
+    ],
     ['is a whole outline by itself', SQUARE.slice(0, 4), createSquarePath(SQUARE[3], 100)],
   ])('a stroke that %s waits for a decision', async (_name, firstStroke, secondStroke) => {
     const { drag, getState } = await createSession({ mode: 'polygon' });
@@ -125,6 +138,15 @@ describe('several strokes', () => {
     discardDraft(editor);
     notices[0].undo();
     expect(editor.document.getDraft()).toEqual(draft);
+  });
+
+  test('a restored draft takes the kind of the current mode', async () => {
+    const { editor, drag, notices, getState } = await createSession({ mode: 'polygon' });
+    drag(SQUARE);
+    discardDraft(editor);
+    setMode(editor, 'polyline');
+    notices[0].undo();
+    expect(getState().draft.kind).toBe('polyline');
   });
 
   test('changing the mode keeps the draft’s points', async () => {
@@ -225,6 +247,16 @@ describe('corners', () => {
     setInputMethod(editor, 'freehand');
     drag(SQUARE.slice(1, 4));
     expect(getState().draftShape.points.slice(0, 3)).toEqual(corners);
+  });
+
+  test('the first corner survives a stroke that runs past it', async () => {
+    const { editor, tap, drag, getState } = await createCornerSession();
+    SQUARE.slice(0, 3).forEach(tap);
+    const [firstCorner] = getDraftPoints(getState().draft);
+    setInputMethod(editor, 'freehand');
+    drag([SQUARE[2], SQUARE[3], offsetPoint(START, 8, -10)]);
+    expect(getState().draftShape.points[0]).toBe(firstCorner);
+    expect(getState().draftCrossing).toBeNull();
   });
 
   test('Done with two corners keeps the draft and says that it is too short', async () => {

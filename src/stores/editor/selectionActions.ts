@@ -67,7 +67,7 @@ function selectMarkers(editor: Editor, markers: Marker[]): void {
 function expandCluster(editor: Editor, { key, bounds }: MarkerCluster): void {
   const { camera, frame } = editor.camera.getViewport();
   const span = Math.max(bounds.north - bounds.south, bounds.east - bounds.west);
-  if (span < INSEPARABLE_SPAN_DEGREES || camera.zoom >= MAX_ZOOM) {
+  if (span < INSEPARABLE_SPAN_DEGREES || camera.zoom > MAX_ZOOM - 0.5) {
     selectMarkers(editor, editor.scene.getClusterMembers(key));
     return;
   }

@@ -100,3 +100,11 @@ test('Undo removes about the last 10 m', async () => {
   undoDraft(editor);
   expect(getState().draftShape.lengthM).toBeCloseTo(28);
 });
+
+test('recording does not start if the input method changed during the prompt', async () => {
+  const { editor, getState } = await createSession({ mode: 'polygon', inputMethod: 'gpsTrack' });
+  const start = startWalk(editor);
+  setInputMethod(editor, 'freehand');
+  await start;
+  expect(getState().walkStatus).toBe('idle');
+});

@@ -10,6 +10,10 @@ import { requestLocationAccess } from './locationActions';
 
 export async function startWalk(editor: Editor): Promise<void> {
   const access = await requestLocationAccess(editor);
+  const { inputMethod, tool } = editor.store.getState();
+  if (inputMethod !== 'gpsTrack' || tool) {
+    return;
+  }
   if (access === 'precise') {
     editor.store.setState({
       walkStatus: 'recording',

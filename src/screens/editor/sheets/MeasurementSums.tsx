@@ -1,31 +1,18 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasOverlap } from '../../../components/map/useHasOverlap';
 import { Text } from '../../../components/Text';
-import { hasOverlappingPolygons } from '../../../geometry/overlap';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { sumMeasurements } from '../../../model/projectSummary';
 import { getSumUnit, type Quantity } from '../../../model/quantity';
 import type { Shape } from '../../../model/shape';
 import { useSettings } from '../../../stores/settingsStore';
 import { createThemedStyles } from '../../../theme/theme';
-import { MOTION_DURATION_MS, RADII, SPACING } from '../../../theme/tokens';
+import { RADII, SPACING } from '../../../theme/tokens';
 
 /** A longer value does not fit half of a narrow screen in the heading's size. */
 const MAX_LARGE_VALUE_LENGTH = 8;
-
-/** Runs once the sheet has opened, because it can take long in a large project. */
-function useHasOverlap(polygons: Shape[]): boolean {
-  const [hasOverlap, setHasOverlap] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setHasOverlap(hasOverlappingPolygons(polygons)),
-      MOTION_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [polygons]);
-  return hasOverlap;
-}
 
 interface SumCardProps {
   label: string;
