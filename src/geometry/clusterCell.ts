@@ -56,6 +56,22 @@ export function addToCell<T extends LatLng>(
   if (lng > bounds.east) bounds.east = lng;
 }
 
+/**
+ * Removes `marker` without a rebuild if it is on screen and strictly inside the cell's bounds,
+ * which then stay valid. Returns whether it did.
+ */
+export function removeInnerMarker<T extends LatLng>(cell: ClusterCell<T>, marker: T): boolean {
+  const { south, west, north, east } = cell.bounds;
+  const { lat, lng } = marker;
+  const index = cell.onScreenMarkers.lastIndexOf(marker);
+  if (index < 0 || lat <= south || lat >= north || lng <= west || lng >= east) return false;
+  cell.onScreenMarkers.splice(index, 1);
+  cell.count--;
+  cell.latSum -= lat;
+  cell.lngSum -= lng;
+  return true;
+}
+
 /** Returns a copy of `cell` with the markers that satisfy `isKept`. */
 export function filterCell<T extends LatLng>(
   cell: ClusterCell<T>,

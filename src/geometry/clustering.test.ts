@@ -46,7 +46,7 @@ test('clusters when a marker beyond the 200th is added', () => {
 test('stops clustering when the 201st marker is removed', () => {
   const markers = createMarkers(201);
   const grid = createClusterGrid(VIEWPORT, MARGIN_DP, markers);
-  grid.remove(markers[7]);
+  grid.remove([markers[7]]);
   expect(new Set(grid.getItems().markers)).toEqual(
     new Set(markers.filter((_, index) => index !== 7)),
   );
@@ -76,14 +76,25 @@ test('shrinks the bounds of a cluster when its outermost marker is removed', () 
   const markers = createMarkers(300, { width: 0, height: 0 });
   const [outlier] = createMarkers(1, { left: 2 });
   const grid = createClusterGrid(VIEWPORT, MARGIN_DP, [...markers, outlier]);
-  grid.remove(outlier);
+  grid.remove([outlier]);
   expect(grid.getItems().clusters[0].bounds.east).toBe(markers[0].lng);
+});
+
+test('moves the centre of a cluster when an inner marker is removed', () => {
+  const [, ...markers] = createMarkers(300, { width: 2, height: 2 });
+  const grid = createClusterGrid(VIEWPORT, MARGIN_DP, markers);
+  grid.remove([markers[0]]);
+  const [{ count, position }] = getItems(markers.slice(1)).clusters;
+  expect(grid.getItems().clusters[0]).toMatchObject({
+    count,
+    position: { lat: expect.closeTo(position.lat, 10), lng: expect.closeTo(position.lng, 10) },
+  });
 });
 
 test('keeps a marker that is removed and added again', () => {
   const [marker] = createMarkers(1);
   const grid = createClusterGrid(VIEWPORT, MARGIN_DP, [marker]);
-  grid.remove(marker);
+  grid.remove([marker]);
   grid.add(marker);
   expect(grid.getItems().markers).toEqual([marker]);
 });
@@ -99,7 +110,7 @@ test('removes the markers of a track without rescanning their cell for each one'
     },
   }));
   const grid = createClusterGrid(VIEWPORT, MARGIN_DP, markers);
-  markers.forEach((marker) => grid.remove(marker));
+  grid.remove(markers);
   grid.getItems();
   expect(readCount).toBeLessThan(20 * markers.length);
 });

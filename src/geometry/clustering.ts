@@ -1,5 +1,12 @@
 import { isInBounds, mergeBounds } from './bounds';
-import { addToCell, createCell, filterCell, getCellMarkers, type ClusterCell } from './clusterCell';
+import {
+  addToCell,
+  createCell,
+  filterCell,
+  getCellMarkers,
+  removeInnerMarker,
+  type ClusterCell,
+} from './clusterCell';
 import { projectLatitude } from './mercator';
 import { getPointDistance } from './planar';
 import type { Bounds, LatLng, Point } from './types';
@@ -11,8 +18,6 @@ const CLUSTER_RADIUS_DP = 40;
 /** A cell is 64 dp wide at a whole zoom level, and between 45 and 91 dp at any other. */
 const CELLS_PER_TILE = 4;
 
-type Clusterable = LatLng & { id: string };
-
 export interface MarkerCluster {
   /** Stays the same while the map pans. */
   key: string;
@@ -23,14 +28,14 @@ export interface MarkerCluster {
 
 interface ClusterGrid<T> {
   add(marker: T): void;
-  /** `marker` must have the position with which it was added. */
-  remove(marker: T): void;
+  /** Takes the objects that were added. */
+  remove(markers: readonly T[]): void;
   getItems(): { markers: T[]; clusters: MarkerCluster[] };
   getMembers(clusterKey: string): T[];
 }
 
 /** A cell and the smaller neighbouring cells that would overlap it on screen. */
-interface CellGroup<T extends Clusterable> {
+interface CellGroup<T extends LatLng> {
   cells: ClusterCell<T>[];
   position: LatLng;
   screenPoint: Point;
@@ -40,7 +45,7 @@ interface CellGroup<T extends Clusterable> {
  * Sorts the `markers` within `marginDp` of the viewport into square cells that are fixed to the
  * world. An edit touches only its markers' cells, and `getItems` reads cell totals only.
  */
-export function createClusterGrid<T extends Clusterable>(
+export function createClusterGrid<T extends LatLng>(
   viewport: Viewport,
   marginDp: number,
   markers: Iterable<T>,
@@ -57,7 +62,6 @@ export function createClusterGrid<T extends Clusterable>(
   const { south, north } = getVisibleBounds(viewport, marginDp + worldSize / cellsPerWorld);
   const wrapColumn = (column: number) => ((column % cellsPerWorld) + cellsPerWorld) % cellsPerWorld;
   const cells = new Array<ClusterCell<T> | undefined>(columnCount * rowCount).fill(undefined);
-  const removedMarkers: T[] = [];
 
   /** Returns -1 outside the grid. Runs for every marker on each camera move. */
   function findCellIndex({ lat, lng }: T): number {
@@ -75,39 +79,30 @@ export function createClusterGrid<T extends Clusterable>(
     return createCell(key, column, row);
   }
 
-  function insertMarker(marker: T): void {
+  function add(marker: T): void {
     const index = findCellIndex(marker);
     if (index >= 0) {
       addToCell((cells[index] ??= createCellAt(index)), marker, isInBounds(screenBounds, marker));
     }
   }
 
-  /** Deferred, so that undoing an import rebuilds each cell once and not once for each marker. */
-  function applyRemovals(): void {
-    if (removedMarkers.length === 0) return;
-    const removedIds = new Set(removedMarkers.map(({ id }) => id));
+  /** Rebuilds each cell at most once, however many of its markers are removed. */
+  function remove(removedMarkers: readonly T[]): void {
+    const removedSet = new Set(removedMarkers);
     for (const index of new Set(removedMarkers.map(findCellIndex))) {
       const cell = cells[index];
-      if (cell) cells[index] = filterCell(cell, ({ id }) => !removedIds.has(id));
+      if (!cell || (removedSet.size === 1 && removeInnerMarker(cell, removedMarkers[0]))) continue;
+      cells[index] = filterCell(cell, (marker) => !removedSet.has(marker));
     }
-    removedMarkers.length = 0;
   }
 
-  function getOccupiedCells(): ClusterCell<T>[] {
-    applyRemovals();
-    return cells.filter((cell): cell is ClusterCell<T> => !!cell?.count);
-  }
+  const getOccupiedCells = () => cells.filter((cell): cell is ClusterCell<T> => !!cell?.count);
 
-  for (const marker of markers) insertMarker(marker);
+  for (const marker of markers) add(marker);
 
   return {
-    add(marker) {
-      applyRemovals();
-      insertMarker(marker);
-    },
-    remove(marker) {
-      removedMarkers.push(marker);
-    },
+    add,
+    remove,
     getItems() {
       const occupiedCells = getOccupiedCells();
       const onScreenCount = occupiedCells.reduce(
@@ -127,7 +122,7 @@ export function createClusterGrid<T extends Clusterable>(
 }
 
 /** Lists every marker on screen, and a bounded number of those in the margin. */
-function listUnclusteredMarkers<T extends Clusterable>(cells: ClusterCell<T>[]): T[] {
+function listUnclusteredMarkers<T extends LatLng>(cells: ClusterCell<T>[]): T[] {
   const markers: T[] = [];
   let offScreenBudget = MAX_UNCLUSTERED_COUNT;
   for (const cell of cells) {
@@ -139,10 +134,7 @@ function listUnclusteredMarkers<T extends Clusterable>(cells: ClusterCell<T>[]):
 }
 
 /** A group stays at the centroid of its fullest cell, so no two groups are closer than the radius. */
-function groupCells<T extends Clusterable>(
-  cells: ClusterCell<T>[],
-  viewport: Viewport,
-): CellGroup<T>[] {
+function groupCells<T extends LatLng>(cells: ClusterCell<T>[], viewport: Viewport): CellGroup<T>[] {
   const groups: CellGroup<T>[] = [];
   const groupsByRow: CellGroup<T>[][] = [];
   cells.sort((a, b) => b.count - a.count || a.row - b.row || a.column - b.column);
@@ -169,7 +161,7 @@ function groupCells<T extends Clusterable>(
   return groups;
 }
 
-function createItems<T extends Clusterable>(groups: CellGroup<T>[]) {
+function createItems<T extends LatLng>(groups: CellGroup<T>[]) {
   const markers: T[] = [];
   const clusters: MarkerCluster[] = [];
   for (const { cells, position } of groups) {

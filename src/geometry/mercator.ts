@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE, wrapLongitude } from './earth';
 import type { Bounds, LatLng, Point } from './types';
 
 /** The latitude at which the Web Mercator world is square. */
-export const MAX_MERCATOR_LATITUDE = 85.0511287798066;
+const MAX_MERCATOR_LATITUDE = 85.0511287798066;
 
 /** Projects to the unit square: x grows eastwards from 180° W, y southwards from the top edge. */
 export function projectToWorld({ lat, lng }: LatLng): Point {

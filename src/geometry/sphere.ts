@@ -25,7 +25,10 @@ export function toLatLng({ x, y, z }: Vector): LatLng {
   };
 }
 
-/** Returns the position at `fraction` (0 to 1) of the great-circle arc from `start` to `end`. */
+/**
+ * Returns the position at `fraction` of the great-circle arc from `start` to `end`. A `fraction`
+ * below 0 or above 1 extrapolates along the same great circle.
+ */
 export function interpolateArc(start: LatLng, end: LatLng, fraction: number): LatLng {
   const a = toUnitVector(start);
   const b = toUnitVector(end);
