@@ -75,3 +75,14 @@ test('needs no clipping for neighbours that share a curved boundary', () => {
   hasOverlappingPolygons([toPolygon(circle), toPolygon(neighbor)]);
   expect(createGrid).not.toHaveBeenCalled();
 });
+
+test('finds a plot inside one whose western side is given as 180°', () => {
+  const createBox = (south, west, north, east) => [
+    { lat: south, lng: west },
+    { lat: south, lng: east },
+    { lat: north, lng: east },
+    { lat: north, lng: west },
+  ];
+  const rings = [createBox(0, 180, 0.01, -179.99), createBox(0.004, -179.996, 0.006, -179.994)];
+  expect(hasOverlappingPolygons(rings.map((ring) => toPolygon(ring)))).toBe(true);
+});

@@ -59,7 +59,7 @@ function findLaterNeighbors(entries: Entry[], index: number): Entry[] {
  * which a sweep shows far sooner.
  */
 function areInsetsDisjoint(a: Entry, b: Entry): boolean {
-  if (a.bounds.east >= 180 || b.bounds.east >= 180) return false;
+  if (touchesAntimeridian(a.bounds) || touchesAntimeridian(b.bounds)) return false;
   const ringsA = (a.insetRings ??= createInsetRings(a.polygon, MIN_OVERLAP_WIDTH_M / 2));
   const ringsB = (b.insetRings ??= createInsetRings(b.polygon, MIN_OVERLAP_WIDTH_M / 2));
   return (
@@ -67,6 +67,10 @@ function areInsetsDisjoint(a: Entry, b: Entry): boolean {
     !isPointInPolygon(ringsB[0][0], ringsA) &&
     !findRingIntersection(ringsA.concat(ringsB))
   );
+}
+
+function touchesAntimeridian({ west, east }: Bounds): boolean {
+  return west <= -180 || east >= 180;
 }
 
 function doInteriorsOverlap(a: Polygon, b: Polygon): boolean {
