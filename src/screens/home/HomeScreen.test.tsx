@@ -89,7 +89,7 @@ describe('the New project dialog', () => {
     await pressControl('Back');
 
     expect(
-      screen.getByLabelText('Untitled project, Nothing drawn yet, Edited today'),
+      screen.getByLabelText('Untitled project, No finished shapes yet, Edited today'),
     ).toBeOnTheScreen();
   });
 
