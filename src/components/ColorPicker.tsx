@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { PALETTE, type PaletteColorName } from '../model/palette';
 import { applyOpacity, getGlyphColor } from '../theme/color';
 import { createThemedStyles } from '../theme/theme';
@@ -16,9 +16,17 @@ interface ColorPickerProps {
 
 const COLOR_NAMES = Object.keys(PALETTE) as PaletteColorName[];
 
+/** Returns the cell width at which the row ends in half a swatch, which shows that it scrolls. */
+function computeRowCellWidth(windowWidth: number): number {
+  const visibleWidth = Math.min(windowWidth, SIZES.readableWidth) - SPACING.lg;
+  const wholeCellCount = Math.floor(visibleWidth / SIZES.touchTarget - 0.5);
+  return visibleWidth / (wholeCellCount + 0.5);
+}
+
 export function ColorPicker({ value, onChange, layout }: ColorPickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const rowCellWidth = computeRowCellWidth(useWindowDimensions().width);
 
   const swatches = COLOR_NAMES.map((name) => {
     const color = PALETTE[name];
@@ -31,7 +39,7 @@ export function ColorPicker({ value, onChange, layout }: ColorPickerProps) {
         aria-checked={isSelected}
         accessibilityLabel={t(`common.colors.${name}`)}
         onPress={() => onChange(color)}
-        style={[styles.target, layout === 'grid' && styles.gridCell]}
+        style={[styles.target, layout === 'grid' ? styles.gridCell : { width: rowCellWidth }]}
       >
         <View
           style={[
@@ -68,7 +76,7 @@ export function ColorPicker({ value, onChange, layout }: ColorPickerProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   gridCell: { width: '16.66%' },
-  // The row extends over a sheet's margins, so that the cut-off swatch shows that it scrolls.
+  // The row extends over a sheet's margins, so that it is cut off at the sheet's edge.
   row: { flexGrow: 0, marginHorizontal: -SPACING.xl },
   rowContent: { paddingHorizontal: SPACING.lg },
   target: {

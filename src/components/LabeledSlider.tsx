@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { SIZES, SPACING } from '../theme/tokens';
 import { Text } from './Text';
@@ -16,6 +16,10 @@ interface LabeledSliderProps {
   onComplete(value: number): void;
 }
 
+/** Fits the longest translated label, so that the tracks of stacked sliders line up. */
+const LABEL_WIDTH = 92;
+const MAX_FONT_SCALE = 1.3;
+
 export function LabeledSlider({
   label,
   valueText,
@@ -27,9 +31,14 @@ export function LabeledSlider({
   onComplete,
 }: LabeledSliderProps) {
   const { colors } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.row}>
-      <Text aria-hidden style={styles.label}>
+      <Text
+        aria-hidden
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={{ minWidth: LABEL_WIDTH * fontScale }}
+      >
         {label}
       </Text>
       <Slider
@@ -48,7 +57,7 @@ export function LabeledSlider({
         thumbTintColor={colors.primary}
         style={styles.slider}
       />
-      <Text color="textSecondary" style={styles.value}>
+      <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
         {valueText}
       </Text>
     </View>
@@ -57,7 +66,6 @@ export function LabeledSlider({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { minWidth: 76 },
   slider: { flex: 1, height: SIZES.touchTarget },
   value: { minWidth: 52, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
