@@ -1,8 +1,16 @@
+import { computeDistance } from '../geometry/length';
 import { getPointDistance } from '../geometry/planar';
 import type { LatLng, Point } from '../geometry/types';
 import { projectPathToScreen, projectToScreen, type Viewport } from '../geometry/viewport';
-import type { Draft } from '../model/draft';
-import { getDraftEnd, getDraftPoints, getLastSegment } from './draft';
+import type { Draft, DraftSegment } from '../model/draft';
+import {
+  appendSegment,
+  getDraftEnd,
+  getDraftGaps,
+  getDraftPoints,
+  getDraftStart,
+  getLastSegment,
+} from './draft';
 
 const CONTINUATION_RADIUS_DP = 44;
 
@@ -37,4 +45,26 @@ export function isTracedLoop(draft: Draft, viewport: Viewport): boolean {
 export function canExtendDraft(draft: Draft, start: Point, viewport: Viewport): boolean {
   const end = projectToScreen(viewport, getDraftEnd(draft));
   return getPointDistance(start, end) <= CONTINUATION_RADIUS_DP && !isTracedLoop(draft, viewport);
+}
+
+function reverseSegment(segment: DraftSegment): DraftSegment {
+  return { ...segment, points: [...segment.points].reverse() };
+}
+
+/** Joins a stroke that was drawn in either direction, and at either end of a line. */
+export function joinNearestEnds(draft: Draft, segment: DraftSegment): Draft {
+  const { kind, segments } = draft;
+  const drafts = [draft];
+  if (kind === 'polyline' && getDraftGaps(draft).length === 0) {
+    drafts.push({ kind, segments: segments.map(reverseSegment).reverse() });
+  }
+  const options = drafts.flatMap((head) =>
+    [segment, reverseSegment(segment)].map((tail) => {
+      const jointM = computeDistance(getDraftEnd(head), tail.points[0]);
+      const closingM = computeDistance(tail.points[tail.points.length - 1], getDraftStart(head));
+      return { head, tail, addedLengthM: kind === 'polygon' ? jointM + closingM : jointM };
+    }),
+  );
+  const [{ head, tail }] = options.sort((a, b) => a.addedLengthM - b.addedLengthM);
+  return appendSegment(head, kind, tail);
 }

@@ -1,13 +1,13 @@
 import { computeDistance } from '../geometry/length';
 import type { Draft } from '../model/draft';
 import type { ShapeKind } from '../model/shape';
+import { MAX_TRACK_OVERSHOOT_M } from '../model/shapeGeometry';
 import type { LocationFix } from '../services/location';
 import { appendSegment, getDraftEnd, getLastSegment, replaceLastPoints } from './draft';
 
 const MAX_ACCURACY_M = 25;
 const MIN_STEP_M = 3;
 const TOLERANCE_M = 1;
-const MAX_OVERSHOOT_M = 15;
 
 /** Without a usable fix for this long, the signal counts as lost. */
 export const SIGNAL_TIMEOUT_MS = 10_000;
@@ -42,7 +42,7 @@ export function appendFix(
     method: 'gpsTrack',
     points: [position],
     maxToleranceM: TOLERANCE_M,
-    maxOvershootM: MAX_OVERSHOOT_M,
+    maxOvershootM: MAX_TRACK_OVERSHOOT_M,
     followsGap,
   });
 }

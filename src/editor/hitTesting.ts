@@ -12,7 +12,7 @@ import { filterShapesNear, findNearest } from './screenGeometry';
 const CLUSTER_HIT_RADIUS_DP = 26;
 const PIN_HIT_RADIUS_DP = 22;
 /** Reaches the centre of the name label below a pin, where the map reports a tap on it. */
-const TIP_HIT_RADIUS_DP = 16;
+const TIP_HIT_RADIUS_DP = 18;
 const LINE_HIT_DISTANCE_DP = 16;
 
 /** How far above its tip a pin's body is centred. */

@@ -34,3 +34,8 @@ test.each([
     false,
   ]);
 });
+
+test('leaves out an edge that is only part of what looks like one side', () => {
+  const { labels } = labelPlot([PLOT_A[0], { lat: 46, lng: 14.0008 }, ...PLOT_A.slice(1)], 18);
+  expect(labels.map(({ text }) => text)).toEqual(['111.2', '77.2', '111.2']);
+});

@@ -1,5 +1,6 @@
 import { computeDistance } from '../geometry/length';
-import { getPointDistance, isPointInRing } from '../geometry/planar';
+import { getPointDistance, interpolatePoint, isPointInRing } from '../geometry/planar';
+import { createAnchoredRect, doRectsOverlap } from '../geometry/screenRect';
 import type { LatLng, Point, Size } from '../geometry/types';
 import { projectPathToScreen, type Viewport } from '../geometry/viewport';
 import { isInFrame } from './screenGeometry';
@@ -9,26 +10,37 @@ const MIN_SIDE_LENGTH_DP = 56;
 /** Leaves room for the midpoint handle between a side and its label. */
 const LABEL_GAP_DP = 9;
 
-export interface SideLabel {
+/** An edge that advances nearly its own length along the side turns by less than about 30°. */
+const MAX_STRAIGHT_SHORTFALL_RATIO = 0.1;
+
+interface SideLabel {
   text: string;
   center: Point;
   size: Size;
 }
 
 function doLabelsOverlap(a: SideLabel, b: SideLabel): boolean {
-  return (
-    Math.abs(a.center.x - b.center.x) < (a.size.width + b.size.width) / 2 &&
-    Math.abs(a.center.y - b.center.y) < (a.size.height + b.size.height) / 2
-  );
+  return doRectsOverlap(createAnchoredRect(a.center, a.size), createAnchoredRect(b.center, b.size));
+}
+
+/** Whether the outline runs on from `corner` in a short edge, so that the side looks longer. */
+function doesSideContinue(start: Point, corner: Point, next: Point | undefined): boolean {
+  if (!next || getPointDistance(corner, next) >= MIN_SIDE_LENGTH_DP) {
+    return false;
+  }
+  const pathLength = getPointDistance(start, corner) + getPointDistance(corner, next);
+  const shortfall = pathLength - getPointDistance(start, next);
+  return shortfall < MAX_STRAIGHT_SHORTFALL_RATIO * getPointDistance(corner, next);
 }
 
 /** Returns the centres beside the middle of a side: outside the outline of `path`, then inside. */
 function listLabelCenters(path: Point[], start: Point, end: Point, size: Size): Point[] {
   const length = getPointDistance(start, end);
   const normal = { x: (end.y - start.y) / length, y: (start.x - end.x) / length };
+  const middle = interpolatePoint(start, end, 0.5);
   const moveFromMiddle = (distance: number): Point => ({
-    x: (start.x + end.x) / 2 + normal.x * distance,
-    y: (start.y + end.y) / 2 + normal.y * distance,
+    x: middle.x + normal.x * distance,
+    y: middle.y + normal.y * distance,
   });
   const halfExtent = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2;
   const direction = isPointInRing(moveFromMiddle(1), path) ? -1 : 1;
@@ -48,8 +60,11 @@ export function createSideLabels(
   for (let index = 1; index < path.length; index += 1) {
     const start = path[index - 1];
     const end = path[index];
-    const middle = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-    if (getPointDistance(start, end) < MIN_SIDE_LENGTH_DP || !isInFrame(middle, viewport.frame)) {
+    if (
+      getPointDistance(start, end) < MIN_SIDE_LENGTH_DP ||
+      doesSideContinue(start, end, path[index + 1] ?? (isClosed ? path[1] : undefined)) ||
+      doesSideContinue(end, start, path[index - 2] ?? (isClosed ? path.at(-2) : undefined))
+    ) {
       continue;
     }
     const { text, size } = describeSide(computeDistance(positions[index - 1], positions[index]));

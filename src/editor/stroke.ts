@@ -1,9 +1,15 @@
 import { getPointDistance } from '../geometry/planar';
 import type { LatLng, Point } from '../geometry/types';
-import { getMetersPerDp, unprojectFromScreen, type Viewport } from '../geometry/viewport';
+import {
+  getMetersPerDp,
+  projectToScreen,
+  unprojectFromScreen,
+  type Viewport,
+} from '../geometry/viewport';
 import type { DraftSegment } from '../model/draft';
 import type { ShapeKind, ShapeMeasurement } from '../model/shape';
 import { createRunningMeasurement } from './runningMeasurement';
+import { appendWithoutTremor, trimRetracedStart } from './strokeCleaning';
 
 const MIN_POINT_SPACING_DP = 2;
 const MAX_TOLERANCE_M = 1;
@@ -30,31 +36,37 @@ export function createStroke(
   precedingPoints: LatLng[],
 ): Stroke {
   const screenPoints = [start];
-  const points = [unprojectFromScreen(viewport, start)];
-  const measurement = createRunningMeasurement(kind, precedingPoints.concat(points));
+  const cleanPath = [start];
+  const initialPoints = precedingPoints.concat(unprojectFromScreen(viewport, start));
+  const measurement = createRunningMeasurement(kind, initialPoints);
   const metersPerDp = getMetersPerDp(viewport);
   let lengthDp = 0;
 
+  function getSegmentPoints(): LatLng[] {
+    const joint = precedingPoints.at(-1);
+    const path = joint ? trimRetracedStart(cleanPath, projectToScreen(viewport, joint)) : cleanPath;
+    return path.map((point) => unprojectFromScreen(viewport, point));
+  }
+
   return {
     screenPoints,
-    origin: precedingPoints[0] ?? points[0],
+    origin: initialPoints[0],
     addSample(point) {
       const distance = getPointDistance(screenPoints[screenPoints.length - 1], point);
       if (distance < MIN_POINT_SPACING_DP) {
         return false;
       }
-      const position = unprojectFromScreen(viewport, point);
       lengthDp += distance;
       screenPoints.push(point);
-      points.push(position);
-      measurement.addPoint(position);
+      appendWithoutTremor(cleanPath, point);
+      measurement.addPoint(unprojectFromScreen(viewport, point));
       return true;
     },
     getLengthDp: () => lengthDp,
     getMeasurement: measurement.getMeasurement,
     toSegment: () => ({
       method: 'freehand',
-      points,
+      points: getSegmentPoints(),
       maxToleranceM: Math.min(MAX_TOLERANCE_M, MAX_TOLERANCE_DP * metersPerDp),
       maxOvershootM: MAX_OVERSHOOT_DP * metersPerDp,
       followsGap: false,

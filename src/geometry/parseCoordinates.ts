@@ -1,8 +1,6 @@
 import { normalizeAngleText, parseAngle } from './parseAngle';
 import type { LatLng } from './types';
 
-export { parseAngle };
-
 const MAX_PAIR_LENGTH = 120;
 const MAX_TEXT_LENGTH = 10_000;
 

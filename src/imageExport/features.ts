@@ -15,7 +15,7 @@ import {
   getFrameRect,
   isRectInside,
   type ScreenRect,
-} from '../theme/mapFeatures/screenRect';
+} from '../geometry/screenRect';
 import { getShapePaint } from '../theme/mapFeatures/shapePaint';
 import { createRoundedRectPath } from '../theme/mapFeatures/svgPath';
 import { ATTRIBUTION_HEIGHT } from './baseMap';

@@ -1,7 +1,7 @@
 import type { Point } from '../geometry/types';
 import type { Shape } from '../model/shape';
 import type { MapFont } from '../theme/mapFeatures/drawing';
-import { createAnchoredRect, expandRect, type ScreenRect } from '../theme/mapFeatures/screenRect';
+import { createAnchoredRect, expandRect, type ScreenRect } from '../geometry/screenRect';
 import { getShapePaint } from '../theme/mapFeatures/shapePaint';
 import { createRoundedRectPath } from '../theme/mapFeatures/svgPath';
 import { LIGHT_COLORS } from '../theme/tokens';

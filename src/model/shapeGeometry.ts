@@ -9,7 +9,7 @@ import { MAX_SHAPE_POINT_COUNT, MIN_POINT_COUNTS } from './limits';
 import type { ShapeGeometry, ShapeMeasurement } from './shape';
 
 /** How far a walked or imported track may run past its start and still close without a crossing. */
-const MAX_TRACK_OVERSHOOT_M = 15;
+export const MAX_TRACK_OVERSHOOT_M = 15;
 
 export function measureShape({ kind, points, holes }: ShapeGeometry): ShapeMeasurement {
   return kind === 'polygon'

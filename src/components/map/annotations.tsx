@@ -4,10 +4,10 @@ import type { MapAnnotation } from '../../services/map';
 import { CLUSTER_SIZE } from '../../theme/mapFeatures/cluster';
 import type { PlacedLabel } from '../../theme/mapFeatures/labelLayout';
 import { getPinSize, PIN_ANCHOR } from '../../theme/mapFeatures/pin';
-import { CENTER_ANCHOR } from '../../theme/mapFeatures/screenRect';
+import { CENTER_ANCHOR } from '../../geometry/screenRect';
 import { ClusterBadge } from './ClusterBadge';
 import { MarkerPin } from './MarkerPin';
-import { ShapeLabel } from './ShapeLabel';
+import { FeatureLabel } from './FeatureLabel';
 
 const Z_INDEXES = { label: 1, pin: 2, cluster: 3, selectedPin: 4 };
 
@@ -48,13 +48,15 @@ export function createClusterAnnotation(cluster: MarkerCluster): MapAnnotation {
 }
 
 export function createLabelAnnotation(label: PlacedLabel): MapAnnotation {
-  const { shapeId, position, lines, size } = label;
+  const { featureId, position, lines, size } = label;
   return {
-    key: ['label', shapeId, position.lat, position.lng, ...lines.map(({ text }) => text)].join(':'),
+    key: ['label', featureId, position.lat, position.lng, ...lines.map(({ text }) => text)].join(
+      ':',
+    ),
     position,
     size,
     anchor: CENTER_ANCHOR,
     zIndex: Z_INDEXES.label,
-    content: <ShapeLabel lines={lines} size={size} />,
+    content: <FeatureLabel lines={lines} size={size} />,
   };
 }

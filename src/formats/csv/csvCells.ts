@@ -1,4 +1,5 @@
-import { parseAngle, parseCoordinates } from '../../geometry/parseCoordinates';
+import { parseAngle } from '../../geometry/parseAngle';
+import { parseCoordinates } from '../../geometry/parseCoordinates';
 import type { LatLng } from '../../geometry/types';
 import { parseNumber } from '../values';
 

@@ -1,5 +1,6 @@
 import { appendSegment, MAX_SEGMENT_COUNT, undoDraftStep } from '../../editor/draft';
-import type { DraftSegment } from '../../model/draft';
+import { joinNearestEnds } from '../../editor/draftContinuation';
+import type { Draft, DraftSegment } from '../../model/draft';
 import { createFeature } from '../../model/feature';
 import type { ShapeKind } from '../../model/shape';
 import type { Unit } from '../../model/units';
@@ -11,13 +12,19 @@ import { applyTool, endTool } from './toolActions';
 
 const WALK_ENDED = { walkStatus: 'idle', lastTrackedAtMs: null } as const;
 
+function setExtendedDraft(editor: Editor, draft: Draft): void {
+  if (draft.segments.length > MAX_SEGMENT_COUNT) {
+    editor.notify({ type: 'draftFull' });
+  } else {
+    setDraft(editor, draft);
+  }
+}
+
 export function addSegment(editor: Editor, segment: DraftSegment): void {
   const state = editor.store.getState();
   const kind = getDrawingKind(state);
-  if (state.draft?.segments.length === MAX_SEGMENT_COUNT) {
-    editor.notify({ type: 'draftFull' });
-  } else if (kind) {
-    setDraft(editor, appendSegment(state.draft, kind, segment));
+  if (kind) {
+    setExtendedDraft(editor, appendSegment(state.draft, kind, segment));
   }
 }
 
@@ -75,17 +82,19 @@ export function discardDraft(editor: Editor): void {
 export type DetachedSegmentChoice = 'continueDraft' | 'startNewShape' | 'discardSegment';
 
 export function resolveDetachedSegment(editor: Editor, choice: DetachedSegmentChoice): void {
-  const { detachedSegment, draftShape } = editor.store.getState();
+  const { detachedSegment, draft, draftShape } = editor.store.getState();
   editor.store.setState({ detachedSegment: null });
   if (!detachedSegment || choice === 'discardSegment') {
     return;
   }
-  if (choice === 'startNewShape') {
-    if (draftShape) {
-      saveDraft(editor);
-    }
-    setDraft(editor, null);
+  if (choice === 'continueDraft' && draft) {
+    setExtendedDraft(editor, joinNearestEnds(draft, detachedSegment));
+    return;
   }
+  if (draftShape) {
+    saveDraft(editor);
+  }
+  setDraft(editor, null);
   addSegment(editor, detachedSegment);
 }
 

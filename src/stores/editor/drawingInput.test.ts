@@ -1,5 +1,12 @@
+import fc from 'fast-check';
 import { createSession } from '../../../test/editorSession';
-import { createCircle, createPath, expectWithinRatio } from '../../../test/geometry';
+import {
+  createCircle,
+  createNumberArbitrary,
+  createPath,
+  expectWithinRatio,
+  SEEDED,
+} from '../../../test/geometry';
 import { buildShape, PLOT_A } from '../../../test/seed';
 import { createSquarePath, offsetPoint } from '../../../test/touchPaths';
 import { getDraftPoints, MAX_SEGMENT_COUNT } from '../../editor/draft';
@@ -58,6 +65,24 @@ describe('freehand', () => {
     completeDraft(editor);
     expect(notices).toEqual([{ type: 'shapeCrossesItself' }]);
     expectWithinRatio(getShapes()[0].areaM2, 4_294.46, 1e-4);
+  });
+
+  test('a finger that trembles at a corner causes no crossing', async () => {
+    const { editor, drag, getState } = await createSession({ mode: 'polygon' });
+    const offset = fc.oneof(fc.integer({ min: -3, max: 3 }), createNumberArbitrary(-3, 3));
+    fc.assert(
+      fc.property(
+        fc.array(fc.tuple(offset, offset), { minLength: 3, maxLength: 30, size: 'max' }),
+        (offsets) => {
+          const tremor = offsets.map(([x, y]) => offsetPoint(SQUARE[2], x, y));
+          drag([...SQUARE.slice(0, 3), ...tremor, ...SQUARE.slice(2)]);
+          const { draftCrossing } = getState();
+          undoDraft(editor);
+          expect(draftCrossing).toBeNull();
+        },
+      ),
+      SEEDED,
+    );
   });
 
   test('a straight stroke is too short for a polygon, and stays as a draft', async () => {
@@ -120,6 +145,31 @@ describe('several strokes', () => {
       shapeCount: getShapes().length,
       segmentCount: getState().draft.segments.length,
     }).toEqual(expected);
+  });
+
+  test('a stroke that retraces the end of the draft adds no length there', async () => {
+    const { drag, getState } = await createSession({ mode: 'polyline' });
+    drag(SQUARE.slice(0, 2));
+    const { lengthM } = getState().draftShape;
+    drag([offsetPoint(SQUARE[1], -30, 0), offsetPoint(SQUARE[1], 100, 0)]);
+    expectWithinRatio(getState().draftShape.lengthM, 2 * lengthM, 0.02);
+  });
+
+  test('two halves traced from the same corner join into the whole outline', async () => {
+    const { editor, trace, getState } = await createSession({ mode: 'polygon' });
+    trace(PLOT_A.slice(0, 3));
+    trace([PLOT_A[0], PLOT_A[3], PLOT_A[2]]);
+    resolveDetachedSegment(editor, 'continueDraft');
+    expect(getState().draftCrossing).toBeNull();
+    expect(getState().draftShape.lengthM).toBeCloseTo(376.87, 1);
+  });
+
+  test('a line can be continued from its start', async () => {
+    const { editor, trace, getState } = await createSession({ mode: 'polyline' });
+    trace([PLOT_A[0], PLOT_A[1]]);
+    trace([PLOT_A[0], PLOT_A[3]]);
+    resolveDetachedSegment(editor, 'continueDraft');
+    expect(getState().draftShape.lengthM).toBeCloseTo(376.87 / 2, 1);
   });
 
   test('Undo removes only the last stroke', async () => {

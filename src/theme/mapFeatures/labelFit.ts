@@ -9,7 +9,7 @@ import {
   type Viewport,
 } from '../../geometry/viewport';
 import type { Shape } from '../../model/shape';
-import { createAnchoredRect, doesPathTouchRect } from './screenRect';
+import { createAnchoredRect, doesPathTouchRect } from '../../geometry/screenRect';
 
 /** A shape that is smaller on screen, in dp, has room for no label. */
 const MIN_SHAPE_EXTENT = 40;

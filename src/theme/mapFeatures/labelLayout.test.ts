@@ -4,7 +4,7 @@ import { createI18n } from '../../i18n/createI18n';
 import { createFormatter } from '../../i18n/formatter';
 import { createLabelLayout, MAX_LABEL_COUNT } from './labelLayout';
 import { getPinRect } from './pin';
-import { createAnchoredRect, doRectsOverlap } from './screenRect';
+import { createAnchoredRect, doRectsOverlap } from '../../geometry/screenRect';
 
 const FRAME = { width: 800, height: 1200, padding: { top: 0, bottom: 0 } };
 const VIEWPORT = createViewport({ lat: 46, lng: 14, zoom: 18 }, FRAME);
@@ -85,7 +85,7 @@ it('lets no two labels overlap', () => {
 it('prefers the label of a polygon to that of a line on top of it', () => {
   const polygon = buildRectangle(150, 20, 100, 60);
 
-  expect(layOut([polygon, buildLine(400)]).map(({ shapeId }) => shapeId)).toEqual([polygon.id]);
+  expect(layOut([polygon, buildLine(400)]).map(({ featureId }) => featureId)).toEqual([polygon.id]);
 });
 
 it('moves a label out from under a pin', () => {
@@ -120,4 +120,23 @@ it('fits a label again after a zoom', () => {
   layOutLabels(scene, VIEWPORT);
 
   expect(layOutLabels(scene, createViewport({ ...VIEWPORT.camera, zoom: 15 }, FRAME))).toEqual([]);
+});
+
+describe('a marker’s title', () => {
+  const buildTitledMarker = (x, y, title) => buildMarker({ ...unproject([x, y]), title });
+  const getTexts = (markers) => layOut([], markers).map(({ lines }) => lines[0].text);
+
+  test('lies below its pin', () => {
+    const [label] = layOut([], [buildTitledMarker(200, 300, 'Well')]);
+    expect(getRect(label).y).toBeGreaterThan(300);
+  });
+
+  test('is left out where another pin or title is in the way', () => {
+    const markers = [
+      buildTitledMarker(200, 300, 'Covered by a pin'),
+      buildTitledMarker(200, 350, 'Shown'),
+      buildTitledMarker(245, 350, 'Covered by a title'),
+    ];
+    expect(getTexts(markers)).toEqual(['Shown']);
+  });
 });

@@ -3,6 +3,7 @@ import { projectToWorld, unprojectFromWorld } from '../../geometry/mercator';
 import type { LatLng } from '../../geometry/types';
 import { projectToScreen, type Viewport } from '../../geometry/viewport';
 import type { Formatter } from '../../i18n/formatter';
+import type { Marker } from '../../model/marker';
 import { getShapeQuantity, type DefaultUnits } from '../../model/quantity';
 import type { Shape, ShapeKind } from '../../model/shape';
 import { CLUSTER_SIZE } from './cluster';
@@ -20,14 +21,19 @@ import {
   expandRect,
   getFrameRect,
   type ScreenRect,
-} from './screenRect';
+} from '../../geometry/screenRect';
 
 export const MAX_LABEL_COUNT = 40;
 
 /** Bounds the work where many large shapes lie on top of each other. */
 const MAX_CANDIDATE_COUNT = 200;
 
+const MAX_TITLED_MARKER_COUNT = 60;
+
 const LABEL_GAP = 4;
+
+/** From a pin's tip to its title, just clear of the pin's shadow. */
+const TITLE_GAP = 5.5;
 
 /** Labels this many dp beyond the frame are ready when a pan reveals them. */
 const FRAME_MARGIN = 100;
@@ -36,7 +42,7 @@ const FRAME_MARGIN = 100;
 const LABEL_SHIFTS = [0, 14, -14, 28, -28, 42, -42, 56, -56];
 
 export interface PlacedLabel extends LabelContent {
-  shapeId: string;
+  featureId: string;
   /** The label's centre. */
   position: LatLng;
 }
@@ -47,15 +53,15 @@ interface FittedLabel {
 }
 
 /**
- * Returns a function that labels a scene's shapes. It fits a label only once for each shape
- * object and zoom.
+ * Returns a function that labels a scene's shapes and markers. It fits a label only once for each
+ * shape object and zoom.
  */
 export function createLabelLayout(formatter: Formatter, units: DefaultUnits) {
   const cache = new WeakMap<Shape, { worldSize: number; fittedLabel: FittedLabel | null }>();
 
   function fitLabel(shape: Shape, viewport: Viewport): FittedLabel | null {
     const measurement = formatter.formatQuantity(getShapeQuantity(shape, units));
-    const name = shape.name.replace(/\s+/g, ' ');
+    const name = toSingleLine(shape.name);
     const content = (name ? [[name, measurement], [measurement]] : [[measurement]])
       .map(createLabelContent)
       .find(({ size }) => doesLabelFit(shape, size, viewport));
@@ -64,7 +70,7 @@ export function createLabelLayout(formatter: Formatter, units: DefaultUnits) {
     }
     const maxShift = getMaxLabelShift(shape, content.size, viewport);
     return {
-      label: { ...content, shapeId: shape.id, position: findLabelPosition(shape) },
+      label: { ...content, featureId: shape.id, position: findLabelPosition(shape) },
       shifts: LABEL_SHIFTS.filter((shift) => Math.abs(shift) <= maxShift),
     };
   }
@@ -104,8 +110,43 @@ export function createLabelLayout(formatter: Formatter, units: DefaultUnits) {
         break;
       }
     }
-    return labels;
+    const obstacles = labelRects.concat(markerRects);
+    return labels.concat(labelMarkers(scene.markers, viewport, area, obstacles));
   };
+}
+
+/** Puts each marker's title below its pin, where that is clear of `obstacles` and other titles. */
+function labelMarkers(
+  markers: Marker[],
+  viewport: Viewport,
+  area: ScreenRect,
+  obstacles: ScreenRect[],
+): PlacedLabel[] {
+  // In a crowd, the few titles that fit would look arbitrary.
+  if (markers.length > MAX_TITLED_MARKER_COUNT) {
+    return [];
+  }
+  const occupiedRects = [...obstacles];
+  const labels: PlacedLabel[] = [];
+  for (const marker of markers.filter(({ title }) => title !== '')) {
+    const content = createLabelContent([toSingleLine(marker.title)]);
+    const shift = TITLE_GAP + content.size.height / 2;
+    const label = shiftLabel(
+      { ...content, featureId: marker.id, position: marker },
+      shift,
+      viewport,
+    );
+    const rect = createAnchoredRect(projectToScreen(viewport, label.position), label.size);
+    if (doRectsOverlap(rect, area) && !occupiedRects.some((other) => doRectsOverlap(rect, other))) {
+      labels.push(label);
+      occupiedRects.push(expandRect(rect, LABEL_GAP));
+    }
+  }
+  return labels;
+}
+
+function toSingleLine(text: string): string {
+  return text.replace(/\s+/g, ' ');
 }
 
 /** Where labels collide, a polygon wins over a polyline, and then the topmost shape wins. */

@@ -3,7 +3,7 @@ import type { MarkerStyle } from '../../model/marker';
 import { getGlyphColor } from '../color';
 import type { Drawing, PathLayer } from './drawing';
 import { createGlyphLayer } from './glyph';
-import { createAnchoredRect, type ScreenRect } from './screenRect';
+import { createAnchoredRect, type ScreenRect } from '../../geometry/screenRect';
 
 /** Includes the outline and the shadow. */
 const PIN_SIZE: Size = { width: 40, height: 48 };

@@ -1,5 +1,5 @@
 import type { Point } from '../../geometry/types';
-import type { ScreenRect } from './screenRect';
+import type { ScreenRect } from '../../geometry/screenRect';
 
 export function createSvgPath(points: readonly Point[], isClosed: boolean): string {
   if (points.length === 0) {

@@ -17,6 +17,9 @@ import { createThemedStyles, useTheme } from '../../../theme/theme';
 import { RADII, SHADOWS, SPACING } from '../../../theme/tokens';
 import { useChipSubject } from './useChipSubject';
 
+/** A longer number would push the unit off a narrow screen. */
+const MAX_LARGE_VALUE_LENGTH = 10;
+
 const UnitPicker = memo(function UnitPicker({ kind, unit }: { kind: ShapeKind; unit: Unit }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -74,12 +77,18 @@ export function MeasurementChip() {
   if (!quantity) {
     return null;
   }
+  const value = formatter.formatValue(quantity);
   const perimeter = { baseValue: subject.lengthM, unit: settings.lengthUnit };
   return (
     <View testID="measurement-chip" style={styles.chip}>
       <View style={styles.valueRow}>
-        <Text testID="chip-value" variant="title" color="onOverlay" style={styles.value}>
-          {formatter.formatValue(quantity)}
+        <Text
+          testID="chip-value"
+          variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'bodyStrong' : 'title'}
+          color="onOverlay"
+          style={styles.value}
+        >
+          {value}
         </Text>
         <UnitPicker kind={subject.kind} unit={quantity.unit} />
       </View>

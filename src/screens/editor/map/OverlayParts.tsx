@@ -5,7 +5,7 @@ import { getRings } from '../../../editor/rings';
 import type { Point, Size } from '../../../geometry/types';
 import { projectPathToScreen, projectToScreen, type Viewport } from '../../../geometry/viewport';
 import type { MapAnnotation, MapShape } from '../../../services/map';
-import { createAnchoredRect } from '../../../theme/mapFeatures/screenRect';
+import { createAnchoredRect } from '../../../geometry/screenRect';
 import { createSvgPath } from '../../../theme/mapFeatures/svgPath';
 
 /** A full-screen layer that lets touches through. */

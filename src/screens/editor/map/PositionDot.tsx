@@ -1,7 +1,7 @@
 import Svg, { Circle } from 'react-native-svg';
 import type { LatLng } from '../../../geometry/types';
 import type { MapAnnotation } from '../../../services/map';
-import { CENTER_ANCHOR } from '../../../theme/mapFeatures/screenRect';
+import { CENTER_ANCHOR } from '../../../geometry/screenRect';
 
 const SIZE = 44;
 const CENTER = SIZE / 2;

@@ -10,6 +10,9 @@ import { updateShape } from '../../../stores/editor/featureActions';
 import { useSettings } from '../../../stores/settingsStore';
 import { SPACING } from '../../../theme/tokens';
 
+/** A longer number does not fit a narrow screen in the display size. */
+const MAX_LARGE_VALUE_LENGTH = 10;
+
 /** Follows a vertex while it is dragged. */
 function MeasurementRow({ savedShape }: { savedShape: Shape }) {
   const { t } = useTranslation();
@@ -19,12 +22,16 @@ function MeasurementRow({ savedShape }: { savedShape: Shape }) {
   );
   const settings = useSettings((currentSettings) => currentSettings);
   const quantity = getShapeQuantity(shape, settings);
+  const value = formatter.formatValue(quantity);
   const perimeter = { baseValue: shape.lengthM, unit: settings.lengthUnit };
   return (
     <View style={styles.row}>
       <View accessible style={styles.quantity}>
-        <Text testID="sheet-value" variant="display">
-          {formatter.formatValue(quantity)}
+        <Text
+          testID="sheet-value"
+          variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'heading' : 'display'}
+        >
+          {value}
         </Text>
         <Text variant="heading" color="textSecondary">
           {formatter.getUnitSymbol(quantity.unit)}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Shape } from '../../../model/shape';
@@ -8,6 +8,8 @@ import { SIZES, SPACING } from '../../../theme/tokens';
 
 const POLYLINE_TABS = ['stroke', 'tools', 'note'] as const;
 const POLYGON_TABS = ['fill', ...POLYLINE_TABS] as const;
+
+const MIN_WIDTH_FOR_SWATCHES = 375;
 
 export type ShapeTab = (typeof POLYGON_TABS)[number];
 
@@ -20,6 +22,7 @@ interface ShapeTabsProps {
 export function ShapeTabs({ shape, tab: currentTab, onChange }: ShapeTabsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasSwatches = useWindowDimensions().width >= MIN_WIDTH_FOR_SWATCHES;
   const isPolygon = shape.kind === 'polygon';
   return (
     <ScrollView
@@ -42,10 +45,10 @@ export function ShapeTabs({ shape, tab: currentTab, onChange }: ShapeTabsProps) 
             onPress={() => onChange(tab)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            {tab === 'fill' && (
+            {hasSwatches && tab === 'fill' && (
               <View style={[styles.swatch, { backgroundColor: shape.fillColor }]} />
             )}
-            {tab === 'stroke' && (
+            {hasSwatches && tab === 'stroke' && (
               <View style={[styles.swatch, styles.outline, { borderColor: shape.strokeColor }]} />
             )}
             <Text variant="control" color={isSelected ? 'text' : 'textSecondary'}>

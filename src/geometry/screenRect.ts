@@ -1,5 +1,5 @@
-import type { Point, Size } from '../../geometry/types';
-import type { Viewport } from '../../geometry/viewport';
+import type { Point, Size } from './types';
+import type { Viewport } from './viewport';
 
 /** `x` and `y` are the top left corner. */
 export type ScreenRect = Point & Size;

@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { LABEL_LINE_HEIGHT, LABEL_STYLE, type LabelContent } from '../../theme/mapFeatures/label';
 import { FONTS } from '../../theme/tokens';
 
-export function ShapeLabel({ lines, size }: LabelContent) {
+export function FeatureLabel({ lines, size }: LabelContent) {
   return (
     <View style={[styles.frame, size]}>
       <View style={styles.label}>
