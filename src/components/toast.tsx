@@ -78,6 +78,7 @@ function ToastMessage({ message, action, coversTitle }: ToastContent & { coversT
         { maxWidth },
         coversTitle && { minWidth: exceedsTitle ? maxWidth : titleWidth },
         !action && styles.passThrough,
+        action && coversTitle && styles.belowTitle,
       ]}
     >
       <Text variant="control" color="surface" style={[styles.message, !action && styles.centered]}>
@@ -113,6 +114,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...SHADOWS.floating,
   },
   centered: { textAlign: 'center' },
+  // A toast with a button takes touches, so it must not lie on Back or Export.
+  belowTitle: { marginTop: TITLE_BAR_BUTTON_WIDTH },
   passThrough: { pointerEvents: 'none' },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
   action: {

@@ -15,8 +15,6 @@ const INPUT_METHOD_ROW_HEIGHT = SIZES.touchTarget;
 /** Kept free at the bottom left of the padded map for the provider's logo. */
 export const LOGO_HEIGHT = 30;
 
-export const MAX_CONTROLS_WIDTH = 480;
-
 export function getBottomMargin(insets: EdgeInsets): number {
   return Math.max(insets.bottom, MAP_MARGIN);
 }

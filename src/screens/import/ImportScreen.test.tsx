@@ -23,7 +23,7 @@ const countShapes = async ({ storage }) =>
 
 test('a file from Home becomes a project with the name of the file', async () => {
   const { storage } = await importFromHome('Valley 2026.kml', FARM_KML);
-  await screen.findByText('Added to “Valley 2026”');
+  await screen.findByText('New project “Valley 2026”');
   expect(await readStoredProjects(storage)).toMatchObject([
     {
       name: 'Valley 2026',
@@ -61,7 +61,7 @@ test('an import from Contents is one undo entry of the open project', async () =
 test('"Open with" imports a file without a name under the title of the document', async () => {
   const { services } = await renderApp();
   await services.files.sendIncomingFile(null, FARM_KML);
-  expect(await screen.findByText('Added to “Valley farm”')).toBeOnTheScreen();
+  expect(await screen.findByText('New project “Valley farm”')).toBeOnTheScreen();
 });
 
 test('the summary names what was left out and shortened, and why', async () => {
@@ -98,7 +98,7 @@ test('another file can be chosen after a refusal', async () => {
   await screen.findByText('This file is empty');
   files.setPickedFile('hike.gpx', HIKE_GPX);
   await pressControl('Choose another file');
-  expect(await screen.findByText('Added to “hike”')).toBeOnTheScreen();
+  expect(await screen.findByText('New project “hike”')).toBeOnTheScreen();
 });
 
 test('Cancel returns to Home and adds nothing', async () => {

@@ -68,7 +68,11 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>) {
         />
       )}
       {task.status === 'done' && (
-        <ImportSummary result={task.result} button={renderSummaryButton(task.result.projectId)} />
+        <ImportSummary
+          result={task.result}
+          isNewProject={!projectId}
+          button={renderSummaryButton(task.result.projectId)}
+        />
       )}
     </Screen>
   );

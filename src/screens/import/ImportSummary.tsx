@@ -28,7 +28,13 @@ const ADJUSTMENTS = [
   { key: 'shortenedNotes', limit: MAX_NOTE_LENGTH },
 ] as const;
 
-export function ImportSummary({ result, button }: { result: ImportResult; button: ReactNode }) {
+interface ImportSummaryProps {
+  result: ImportResult;
+  isNewProject: boolean;
+  button: ReactNode;
+}
+
+export function ImportSummary({ result, isNewProject, button }: ImportSummaryProps) {
   const { projectId, shapes, markers, skippedItems, adjustmentCounts } = result;
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
@@ -64,15 +70,14 @@ export function ImportSummary({ result, button }: { result: ImportResult; button
   }));
   // On a small screen the lists of losses are below the fold, so the title announces them.
   const hasLosses = [...skippedRows, ...adjustedRows].some(({ count }) => count > 0);
+  const targetKey = isNewProject ? 'files.import.newProject' : 'files.import.addedTo';
   const doneKey = hasLosses ? 'files.import.doneWithChanges' : 'files.import.done';
 
   return (
     <FileTaskSummary
       isWarning={!project}
       title={t(project ? doneKey : 'files.import.nothingUsable')}
-      message={
-        project ? t('files.import.addedTo', { name: project.name }) : t('files.import.allSkipped')
-      }
+      message={project ? t(targetKey, { name: project.name }) : t('files.import.allSkipped')}
       button={button}
     >
       <CountGroup rows={importedRows} />

@@ -5,14 +5,8 @@ import { useEditorState } from '../../../stores/editor/editorContext';
 import { getDrawingKind } from '../../../stores/editor/editorState';
 import { createThemedStyles } from '../../../theme/theme';
 import { RADII, SHADOWS } from '../../../theme/tokens';
-import {
-  ACTION_ROW_HEIGHT,
-  getBottomMargin,
-  MAP_MARGIN,
-  MAX_CONTROLS_WIDTH,
-  ROW_GAP,
-  TOOLBAR_PADDING,
-} from '../layout';
+import { ACTION_ROW_HEIGHT, getBottomMargin, ROW_GAP, TOOLBAR_PADDING } from '../layout';
+import { ControlStack } from './ControlStack';
 import { DraftActions, EditButton, WalkButton } from './DraftActions';
 import { HistoryControls } from './HistoryControls';
 import { InputMethodControl } from './InputMethodControl';
@@ -30,38 +24,29 @@ export function Dock() {
       state.walkStatus === 'recording' || (isDrawingMode && state.inputMethod === 'gpsTrack'),
   );
   return (
-    <View style={[styles.frame, { bottom: getBottomMargin(insets) }]}>
-      <View style={styles.stack}>
-        <View style={styles.actionRow}>
-          {draft ? (
-            <DraftActions draft={draft} isWalking={isWalking} />
-          ) : (
-            <>
-              <HistoryControls />
-              {isWalking && <WalkButton />}
-              {savedShape && <EditButton shape={savedShape} />}
-            </>
-          )}
-        </View>
-        <View style={styles.toolbar}>
-          {isDrawingMode && <InputMethodControl methods={INPUT_METHODS} />}
-          <ModeToolbar />
-        </View>
+    <ControlStack offset={{ bottom: getBottomMargin(insets) }}>
+      <View style={styles.actionRow}>
+        {draft ? (
+          <DraftActions draft={draft} isWalking={isWalking} />
+        ) : (
+          <>
+            <HistoryControls />
+            {isWalking && <WalkButton />}
+            {savedShape && <EditButton shape={savedShape} />}
+          </>
+        )}
       </View>
-    </View>
+      <View style={styles.toolbar}>
+        {isDrawingMode && <InputMethodControl methods={INPUT_METHODS} />}
+        <ModeToolbar />
+      </View>
+    </ControlStack>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: {
-    position: 'absolute',
-    left: MAP_MARGIN,
-    right: MAP_MARGIN,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  stack: { width: '100%', maxWidth: MAX_CONTROLS_WIDTH, gap: ROW_GAP, pointerEvents: 'box-none' },
   actionRow: {
+    alignSelf: 'stretch',
     minHeight: ACTION_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,6 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   toolbar: {
+    alignSelf: 'stretch',
     gap: TOOLBAR_PADDING,
     padding: TOOLBAR_PADDING,
     borderRadius: RADII.input + TOOLBAR_PADDING,

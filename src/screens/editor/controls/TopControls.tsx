@@ -8,8 +8,9 @@ import { useIsOffline } from '../../../services/useIsOffline';
 import { useEditor, useEditorState, useGestureState } from '../../../stores/editor/editorContext';
 import { getShownCrossing } from '../../../stores/editor/editorState';
 import { RADII, SHADOWS } from '../../../theme/tokens';
-import { MAP_MARGIN, MAX_CONTROLS_WIDTH, ROW_GAP } from '../layout';
+import { ROW_GAP } from '../layout';
 import { ToolStatus } from '../tools/ToolStatus';
+import { ControlStack } from './ControlStack';
 import { MeasurementChip } from './MeasurementChip';
 import { ModeHint } from './ModeHint';
 import { TitleBar } from './TitleBar';
@@ -34,19 +35,17 @@ export function TopControls({ name, haveTilesFailed }: TopControlsProps) {
   // These take the title bar's place, so that they do not cover the shape being worked on.
   const showsTitleBar = !tool && !hasSelectedVertex && !isDraggingVertex;
   return (
-    <View style={[styles.frame, { top: insets.top + ROW_GAP }]}>
-      <View style={styles.stack}>
-        {showsTitleBar && <TitleBar name={name} />}
-        <VertexActions />
-        <UnsavedChangesBanner />
-        {document.unreadableRecordCount > 0 && <Notice message={t('editor.damagedRecords')} />}
-        {(isOffline || haveTilesFailed) && <Notice icon={WifiOff} message={t('editor.offline')} />}
-        {tool ? <ToolStatus tool={tool} /> : <MeasurementChip />}
-        {hasCrossing && <Notice message={t('editor.notices.shapeCrossesItself')} />}
-        <WalkStatus />
-        <ModeHint />
-      </View>
-    </View>
+    <ControlStack offset={{ top: insets.top + ROW_GAP }}>
+      {showsTitleBar && <TitleBar name={name} />}
+      <VertexActions />
+      <UnsavedChangesBanner />
+      {document.unreadableRecordCount > 0 && <Notice message={t('editor.damagedRecords')} />}
+      {(isOffline || haveTilesFailed) && <Notice icon={WifiOff} message={t('editor.offline')} />}
+      {tool ? <ToolStatus tool={tool} /> : <MeasurementChip />}
+      {hasCrossing && <Notice message={t('editor.notices.shapeCrossesItself')} />}
+      <WalkStatus />
+      <ModeHint />
+    </ControlStack>
   );
 }
 
@@ -59,20 +58,6 @@ function Notice(props: Parameters<typeof Banner>[0]) {
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    position: 'absolute',
-    left: MAP_MARGIN,
-    right: MAP_MARGIN,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  stack: {
-    width: '100%',
-    maxWidth: MAX_CONTROLS_WIDTH,
-    alignItems: 'center',
-    gap: ROW_GAP,
-    pointerEvents: 'box-none',
-  },
   notice: {
     maxWidth: '100%',
     borderRadius: RADII.card,

@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../../components/Dialog';
-import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/toast';
 import { parseCoordinates } from '../../../geometry/parseCoordinates';
+import type { LatLng } from '../../../geometry/types';
 import { goToPosition } from '../../../stores/editor/cameraActions';
 import { useEditor } from '../../../stores/editor/editorContext';
 import { addMarker } from '../../../stores/editor/featureActions';
+import { PromptDialog } from '../PromptDialog';
 import { formatCoordinates } from './formatCoordinates';
 
 const EXAMPLE_COORDINATES = '46.28391, 13.85920';
@@ -14,15 +13,8 @@ const EXAMPLE_COORDINATES = '46.28391, 13.85920';
 export function GoToCoordinatesDialog({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const editor = useEditor();
-  const [text, setText] = useState('');
-  const [isInvalid, setIsInvalid] = useState(false);
 
-  function submit(): void {
-    const position = parseCoordinates(text);
-    if (!position) {
-      setIsInvalid(true);
-      return;
-    }
+  function goTo(position: LatLng): void {
     goToPosition(editor, position);
     showToast({
       message: formatCoordinates(position),
@@ -31,29 +23,15 @@ export function GoToCoordinatesDialog({ onClose }: { onClose(): void }) {
   }
 
   return (
-    <Dialog
+    <PromptDialog
       title={t('editor.goTo.title')}
-      actions={[
-        { label: t('common.cancel'), onPress: onClose },
-        { label: t('editor.goTo.submit'), onPress: submit },
-      ]}
+      label={t('editor.goTo.label')}
+      placeholder={EXAMPLE_COORDINATES}
+      submitLabel={t('editor.goTo.submit')}
+      errorMessage={t('editor.goTo.invalid', { example: EXAMPLE_COORDINATES })}
+      parse={parseCoordinates}
+      onSubmit={goTo}
       onClose={onClose}
-    >
-      <TextField
-        autoFocus
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="go"
-        label={t('editor.goTo.label')}
-        placeholder={EXAMPLE_COORDINATES}
-        error={isInvalid ? t('editor.goTo.invalid', { example: EXAMPLE_COORDINATES }) : null}
-        value={text}
-        onChangeText={(newText) => {
-          setText(newText);
-          setIsInvalid(false);
-        }}
-        onSubmitEditing={submit}
-      />
-    </Dialog>
+    />
   );
 }

@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../../components/Dialog';
-import { TextField } from '../../../components/TextField';
 import type { SplitTool } from '../../../editor/landTools';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { convertFromUnit } from '../../../model/units';
 import { useEditor } from '../../../stores/editor/editorContext';
 import { updateSplitTool } from '../../../stores/editor/toolActions';
+import { PromptDialog } from '../PromptDialog';
 import { useAreaUnit } from './useAreaUnit';
 
 export function TargetAreaDialog({ tool, onClose }: { tool: SplitTool; onClose(): void }) {
@@ -14,43 +12,25 @@ export function TargetAreaDialog({ tool, onClose }: { tool: SplitTool; onClose()
   const formatter = useFormatter();
   const editor = useEditor();
   const unit = useAreaUnit(tool.shape);
-  const [text, setText] = useState('');
-  const [isInvalid, setIsInvalid] = useState(false);
   const totalAreaM2 = tool.shape.areaM2 ?? 0;
   const total = formatter.formatQuantity({ baseValue: totalAreaM2, unit });
 
-  function submit(): void {
-    const targetAreaM2 = convertFromUnit(formatter.parseDecimal(text) ?? 0, unit);
-    if (targetAreaM2 > 0 && targetAreaM2 < totalAreaM2) {
-      updateSplitTool(editor, { targetAreaM2 });
-      onClose();
-    } else {
-      setIsInvalid(true);
-    }
+  function parseArea(text: string): number | null {
+    const areaM2 = convertFromUnit(formatter.parseDecimal(text) ?? 0, unit);
+    return areaM2 > 0 && areaM2 < totalAreaM2 ? areaM2 : null;
   }
 
   return (
-    <Dialog
+    <PromptDialog
       title={t('editor.split.targetArea')}
-      actions={[
-        { label: t('common.cancel'), onPress: onClose },
-        { label: t('common.ok'), onPress: submit },
-      ]}
+      label={formatter.getUnitName(unit)}
+      inputMode="decimal"
+      placeholder={formatter.formatValue({ baseValue: tool.targetAreaM2, unit })}
+      submitLabel={t('common.ok')}
+      errorMessage={t('editor.split.invalidArea', { total })}
+      parse={parseArea}
+      onSubmit={(targetAreaM2) => updateSplitTool(editor, { targetAreaM2 })}
       onClose={onClose}
-    >
-      <TextField
-        autoFocus
-        inputMode="decimal"
-        label={formatter.getUnitName(unit)}
-        placeholder={formatter.formatValue({ baseValue: tool.targetAreaM2, unit })}
-        error={isInvalid ? t('editor.split.invalidArea', { total }) : null}
-        value={text}
-        onChangeText={(newText) => {
-          setText(newText);
-          setIsInvalid(false);
-        }}
-        onSubmitEditing={submit}
-      />
-    </Dialog>
+    />
   );
 }
