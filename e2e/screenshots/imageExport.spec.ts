@@ -19,7 +19,7 @@ const tapButton = (page: Page, name: string) =>
 const waitForPreview = (page: Page) => page.getByTestId('export-preview').waitFor();
 
 test('export: ready, enlarged, saved, plain and data file', async ({ page, t }, { project }) => {
-  await openExport(page, t('editor.export'));
+  await openExport(page, t('imageExport.title'));
   await waitForPreview(page);
   await captureState(page, 'export-ready');
 
@@ -42,7 +42,7 @@ test('export: ready, enlarged, saved, plain and data file', async ({ page, t }, 
 });
 
 test('export: rendering', async ({ page, t }) => {
-  await openExport(page, t('editor.export'));
+  await openExport(page, t('imageExport.title'));
   await waitForPreview(page);
   // The render waits for an animation frame, so this holds it in the progress state.
   await page.evaluate(() => void (window.requestAnimationFrame = () => 0));
@@ -53,26 +53,26 @@ test('export: rendering', async ({ page, t }) => {
 });
 
 test('export: loading, then tiles missing', async ({ page, t }) => {
-  await openExport(page, t('editor.export'), { map: 'noTiles' });
+  await openExport(page, t('imageExport.title'), { map: 'noTiles' });
   await captureState(page, 'export-loading');
   await waitForPreview(page);
   await captureState(page, 'export-tiles-missing');
 });
 
 test('export: offline', async ({ page, t }) => {
-  await openExport(page, t('editor.export'), { network: 'offline' });
+  await openExport(page, t('imageExport.title'), { network: 'offline' });
   await waitForPreview(page);
   await captureState(page, 'export-offline');
 });
 
 test('export: snapshot failed', async ({ page, t }) => {
-  await openExport(page, t('editor.export'), { snapshot: 'failing' });
+  await openExport(page, t('imageExport.title'), { snapshot: 'failing' });
   await waitForPreview(page);
   await captureState(page, 'export-snapshot-failed');
 });
 
 test('export: render failed, then photo permission denied', async ({ page, t }) => {
-  await openExport(page, t('editor.export'), { memory: 'low', photos: 'denied' });
+  await openExport(page, t('imageExport.title'), { memory: 'low', photos: 'denied' });
   await waitForPreview(page);
   await page.getByRole('radio', { name: '3×' }).tap();
   await tapButton(page, t('imageExport.saveToGallery'));
@@ -86,7 +86,7 @@ test('export: render failed, then photo permission denied', async ({ page, t }) 
 
 test('export: preview failed', async ({ page, t }) => {
   await page.route('**/NotoSansJP*.ttf', (route) => route.abort());
-  await openExport(page, t('editor.export'));
+  await openExport(page, t('imageExport.title'));
   await page.getByText(t('imageExport.previewFailed')).waitFor();
   await captureState(page, 'export-preview-failed');
 });
@@ -96,7 +96,7 @@ test('export: clusters and a long legend, as the editor shows them', async ({ pa
   await page.getByText('Large survey').tap();
   await waitForMap(page);
   await captureState(page, 'export-clusters-editor');
-  await tapButton(page, t('editor.export'));
+  await tapButton(page, t('imageExport.title'));
   await tapButton(page, t('imageExport.enlargePreview'));
   await captureState(page, 'export-clusters');
 });
