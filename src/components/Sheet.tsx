@@ -38,6 +38,7 @@ export function Sheet({ onClose, onHeightChange, height, peekHeight, children }:
   const [index, setIndex] = useState(topIndex);
   const [measuredHeight, setMeasuredHeight] = useState(0);
   const maxHeight = window.height * MAX_WINDOW_FRACTION;
+  const marginHorizontal = Math.max(0, (window.width - SIZES.readableWidth) / 2);
   const sheetHeight = (index === 0 && fixedStop) || Math.min(measuredHeight, maxHeight);
 
   const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
@@ -47,51 +48,56 @@ export function Sheet({ onClose, onHeightChange, height, peekHeight, children }:
   useAndroidBack(onClose);
 
   return (
-    <BottomSheet
-      // The default groups all content into one screen reader element with an English label.
-      accessible={false}
-      accessibilityLabel={null}
-      accessibilityRole={null}
-      snapPoints={snapPoints}
-      index={topIndex}
-      onChange={setIndex}
-      enableDynamicSizing={height === undefined}
-      maxDynamicContentSize={maxHeight}
-      topInset={insets.top}
-      enablePanDownToClose
-      // Sliders and lists need the drags on the content.
-      enableContentPanningGesture={false}
-      keyboardBehavior="interactive"
-      keyboardBlurBehavior="restore"
-      animationConfigs={animationConfigs}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      style={{ marginHorizontal: Math.max(0, (window.width - SIZES.readableWidth) / 2) }}
-      onClose={onClose}
-    >
-      <IsInSheetContext value>
-        {height === undefined ? (
-          <BottomSheetScrollView
-            testID="sheet"
-            keyboardShouldPersistTaps="handled"
-            onContentSizeChange={(_width: number, contentHeight: number) =>
-              setMeasuredHeight(contentHeight + HANDLE_HEIGHT)
-            }
-          >
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
+    <>
+      <BottomSheet
+        // The default groups all content into one screen reader element with an English label.
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        snapPoints={snapPoints}
+        index={topIndex}
+        onChange={setIndex}
+        enableDynamicSizing={height === undefined}
+        maxDynamicContentSize={maxHeight}
+        topInset={insets.top}
+        enablePanDownToClose
+        // Sliders and lists need the drags on the content.
+        enableContentPanningGesture={false}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        animationConfigs={animationConfigs}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        style={{ marginHorizontal }}
+        onClose={onClose}
+      >
+        <IsInSheetContext value>
+          {height === undefined ? (
+            <BottomSheetScrollView
+              testID="sheet"
+              keyboardShouldPersistTaps="handled"
+              onContentSizeChange={(_width: number, contentHeight: number) =>
+                setMeasuredHeight(contentHeight + HANDLE_HEIGHT)
+              }
+            >
+              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          ) : (
+            <View
+              testID="sheet"
+              style={{ height: height - HANDLE_HEIGHT, paddingBottom: insets.bottom }}
+            >
               {children}
             </View>
-          </BottomSheetScrollView>
-        ) : (
-          <View
-            testID="sheet"
-            style={{ height: height - HANDLE_HEIGHT, paddingBottom: insets.bottom }}
-          >
-            {children}
-          </View>
-        )}
-      </IsInSheetContext>
-    </BottomSheet>
+          )}
+        </IsInSheetContext>
+      </BottomSheet>
+      {peekHeight !== undefined && (
+        <View style={[styles.insetCover, { height: insets.bottom, marginHorizontal }]} />
+      )}
+    </>
   );
 }
 
@@ -118,5 +124,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleBar: { width: 36, height: 5, borderRadius: RADII.pill, backgroundColor: colors.track },
+  // Keeps the content of a lowered sheet clear of the home bar.
+  insetCover: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.surface,
+  },
   content: { paddingHorizontal: SPACING.xl },
 }));

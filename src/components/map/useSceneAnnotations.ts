@@ -12,6 +12,7 @@ export function useSceneAnnotations(
   scene: Scene,
   viewport: Viewport,
   selectedMarkerId: string | null,
+  hasLabels = true,
 ): MapAnnotation[] {
   const formatter = useFormatter();
   const areaUnit = useSettings((settings) => settings.areaUnit);
@@ -25,11 +26,11 @@ export function useSceneAnnotations(
   return useMemo(
     () =>
       stabilizeAnnotations([
-        ...layOutLabels(scene, viewport).map(createLabelAnnotation),
+        ...(hasLabels ? layOutLabels(scene, viewport).map(createLabelAnnotation) : []),
         ...scene.markers.map((marker) => getPinAnnotation(marker, marker.id === selectedMarkerId)),
         ...scene.clusters.map(createClusterAnnotation),
       ]),
-    [stabilizeAnnotations, layOutLabels, scene, viewport, selectedMarkerId],
+    [stabilizeAnnotations, layOutLabels, scene, viewport, selectedMarkerId, hasLabels],
   );
 }
 

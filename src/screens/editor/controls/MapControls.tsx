@@ -99,7 +99,7 @@ export function MapControls({ projectId, mapType, bottom }: MapControlsProps) {
       <MapScale mapType={mapType} />
       <View style={[styles.buttons, isShortScreen && styles.buttonRow]}>
         {!isToolActive && (
-          <FloatingGroup direction="column">
+          <FloatingGroup direction={isShortScreen ? 'row' : 'column'}>
             <IconButton
               icon={Layers}
               accessibilityLabel={t(`editor.showMapType.${otherMapType}`)}
@@ -125,6 +125,6 @@ const styles = StyleSheet.create({
   },
   scale: { marginBottom: LOGO_HEIGHT, pointerEvents: 'none' },
   buttons: { marginLeft: 'auto', marginBottom: ROW_GAP, gap: ROW_GAP, pointerEvents: 'box-none' },
-  buttonRow: { flexDirection: 'row' },
+  buttonRow: { flexDirection: 'row', alignItems: 'flex-end' },
   spinner: { width: SIZES.touchTarget, height: SIZES.touchTarget },
 });

@@ -60,14 +60,15 @@ export function useMapContent(): { shapes: MapShape[]; annotations: MapAnnotatio
     const markers = scene.markers
       .filter(({ id }) => id !== selectedMarker?.id)
       .concat(selectedMarker && !previewMarkerId ? [selectedMarker] : []);
-    // Name labels would collide with the side lengths of a selected shape.
-    return { shapes: isShapeSelected ? [] : sceneShapes, markers, clusters: scene.clusters };
-  }, [scene, sceneShapes, selectedMarker, previewMarkerId, isShapeSelected]);
+    return { shapes: sceneShapes, markers, clusters: scene.clusters };
+  }, [scene, sceneShapes, selectedMarker, previewMarkerId]);
 
   const featureAnnotations = useSceneAnnotations(
     annotatedScene,
     viewport,
     selectedMarker?.id ?? null,
+    // Labels would collide with the side lengths of a selected shape.
+    !isShapeSelected,
   );
 
   return {

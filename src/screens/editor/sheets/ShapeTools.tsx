@@ -77,7 +77,7 @@ export function ShapeTools({ shape }: { shape: Shape }) {
 const styles = StyleSheet.create({
   tools: { gap: SPACING.md, paddingTop: SPACING.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, minHeight: SIZES.touchTarget },
+  button: { flexGrow: 1, minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
