@@ -9,6 +9,7 @@ import {
   test,
 } from '../support';
 import { createEditorPage } from '../support/editor';
+import { pickFile } from '../support/files';
 
 /** Converts fractions of the screen to points, so that one gesture fits every screen size. */
 function scalePath(page: Page, fractions: [number, number][]) {
@@ -129,6 +130,16 @@ test('markers and lines', async ({ page, t }) => {
   await editor.openContents();
   await page.getByTestId('sheet').getByRole('button', { name: /, \d/ }).first().tap();
   await captureState(page, 'editor-line-sheet');
+});
+
+test('markers on one spot', async ({ page, t }) => {
+  const editor = createEditorPage(page, t);
+  await openPreview(page);
+  const rows = ['name,lat,lon', ...['Hotel', 'Bike hire', 'Café'].map((name) => `${name},46,14`)];
+  await pickFile(editor.getControl('button', t('library.importFile')), 'Trip.csv', rows.join('\n'));
+  await editor.press('files.import.openMap');
+  await editor.tapPosition({ lat: 46, lng: 14 });
+  await captureState(page, 'editor-stacked-markers');
 });
 
 test('clusters', async ({ page, t }) => {

@@ -2,9 +2,18 @@ import type { Page } from '@playwright/test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { FARM_KML, HIKE_GPX } from '../../test/fixtures/mapFiles';
 import { captureState, expect, openPreview, setScenario, test } from '../support';
+import { createEditorPage } from '../support/editor';
 import { pickFile, readSharedFile } from '../support/files';
 
 const createZip = (path: string, text: string) => zipSync({ [path]: strToU8(text) });
+
+/** Returns a ZIP whose directory states that its entry unpacks to 1 GB. */
+function createOversizedZip(): Uint8Array {
+  const zip = Buffer.from(createZip('doc.kml', '<kml/>'));
+  const unpackedSizeOffset = zip.indexOf('PK\x01\x02') + 24;
+  zip.writeUInt32LE(1e9, unpackedSizeOffset);
+  return zip;
+}
 
 function renameProject(backup: Uint8Array, name: string, newName: string): Uint8Array {
   const entries = unzipSync(backup);
@@ -41,6 +50,7 @@ const REFUSED_FILES = {
   missingCrs: 'x,y\n430124,5540308',
   tooManyItems: `{"type":"FeatureCollection","features":[${'0,'.repeat(500_000)}0]}`,
   nestingTooDeep: `<kml>${'<Folder>'.repeat(200)}`,
+  unpackedTooLarge: createOversizedZip(),
   backupFile: createZip('acreline-backup.json', '{}'),
 };
 
@@ -178,4 +188,22 @@ test('data export: formats and progress', async ({ page, t }) => {
   await holdProgress(page);
   await getButton(page, 'KML').tap();
   await captureText(page, t('files.export.running'), 'data-export-progress');
+});
+
+test('data export: empty and failed', async ({ page, t }) => {
+  const editor = createEditorPage(page, t);
+  async function openDataExport() {
+    await editor.press('imageExport.title');
+    await page.getByTestId('export-preview').waitFor();
+    await page.getByText(t('imageExport.shareDataFile')).tap();
+  }
+  await editor.createLocatedProject();
+  await openDataExport();
+  await captureText(page, t('files.export.emptyTitle'), 'data-export-empty');
+
+  await editor.openSample('Hillside farm');
+  await openDataExport();
+  await page.evaluate(() => void Object.assign(window, { File: undefined }));
+  await getButton(page, 'KML').tap();
+  await captureText(page, t('files.errors.unexpected.title'), 'data-export-failed');
 });

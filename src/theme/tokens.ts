@@ -49,7 +49,7 @@ export const DARK_COLORS: Colors = {
   dangerContainer: '#40211F',
   warningContainer: '#3D3010',
   onWarningContainer: '#FFD98A',
-  overlay: '#232D27',
+  overlay: '#0F1512',
   onOverlay: '#EDF2EE',
   onOverlaySecondary: '#B9C4BC',
   overlayAccent: '#6FD39B',

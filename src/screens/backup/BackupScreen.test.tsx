@@ -123,5 +123,5 @@ test('a map file opened through Restore leads to Import', async () => {
   await restoreFile(createFakeStorage(), { name: 'farm.kml', bytes: FARM_KML });
   await screen.findByText('This is not a backup');
   await pressControl('Import as a map');
-  expect(await screen.findByText('Added to “farm”')).toBeOnTheScreen();
+  expect(await screen.findByText('New project “farm”')).toBeOnTheScreen();
 });

@@ -154,6 +154,7 @@ describe('drawing', () => {
     await dragThrough(SQUARE);
     await pressControl('Export');
     await pressControl('Save and export');
+    await screen.findByTestId('export-preview');
     expect((await editor.readProject()).shapes).toHaveLength(1);
     expect(screen.getByRole('heading', { name: 'Export' })).toBeOnTheScreen();
   });

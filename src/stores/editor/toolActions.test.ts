@@ -1,5 +1,6 @@
 import { createSession } from '../../../test/editorSession';
 import { expectWithinRatio } from '../../../test/geometry';
+import { parseContent, writeText } from '../../../test/mapFiles';
 import { createRectangleFromBounds } from '../../../test/plotA';
 import { buildShape, PLOT_A } from '../../../test/seed';
 import { completeDraft } from './draftActions';
@@ -28,6 +29,14 @@ describe('cut out', () => {
     trace(createRectangleFromBounds(46.00025, 14.00025, 46.00075, 14.00075));
     completeDraft(editor);
     expectAreas(getShapes(), [6_441.69]);
+  });
+
+  test('keeps its area through a KML round trip', async () => {
+    const { editor, trace, getShapes } = await startOnPlotA(startCutOut);
+    trace(createRectangleFromBounds(46.00025, 14.00025, 46.00075, 14.00075));
+    completeDraft(editor);
+    const { shapes } = await parseContent(await writeText('kml', { shapes: getShapes() }));
+    expectAreas(shapes, [6_441.69]);
   });
 
   test('across the whole plot leaves two shapes with numbered names', async () => {

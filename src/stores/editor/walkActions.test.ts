@@ -108,3 +108,10 @@ test('recording does not start if the input method changed during the prompt', a
   await start;
   expect(getState().walkStatus).toBe('idle');
 });
+
+test('the map follows a walker who leaves the centre', async () => {
+  const { editor, walkEastTo } = await startWalking();
+  walkEastTo(0);
+  walkEastTo(60);
+  expect(editor.camera.getViewport().camera).toEqual({ ...createPath([[60, 0]])[0], zoom: 18 });
+});

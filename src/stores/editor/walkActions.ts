@@ -1,12 +1,16 @@
 import { MAX_SEGMENT_COUNT } from '../../editor/draft';
 import { appendFix, isFixUsable, SIGNAL_TIMEOUT_MS } from '../../editor/gpsTrack';
-import { getPathBounds } from '../../geometry/bounds';
+import { getPointDistance } from '../../geometry/planar';
+import { getFrameCenter, projectToScreen } from '../../geometry/viewport';
 import type { LocationFix } from '../../services/location';
-import { applyFocus, centerOnPosition } from './cameraActions';
+import { centerOnPosition, moveCamera } from './cameraActions';
 import { setDraft } from './draftState';
 import type { Editor } from './editor';
 import { getDrawingKind } from './editorState';
 import { requestLocationAccess } from './locationActions';
+
+/** Any farther from the centre, the position could be under the chip or the buttons. */
+const MAX_WALKER_OFFSET_DP = 100;
 
 export async function startWalk(editor: Editor): Promise<void> {
   const access = await requestLocationAccess(editor);
@@ -43,10 +47,12 @@ function followWalker(editor: Editor, fix: LocationFix): void {
   if (!getDrawingKind(state) || state.sheet || editor.camera.store.getState().isMoving) {
     return;
   }
+  const viewport = editor.camera.getViewport();
+  const offset = getPointDistance(projectToScreen(viewport, fix), getFrameCenter(viewport.frame));
   if (state.lastTrackedAtMs === null) {
     centerOnPosition(editor, fix);
-  } else {
-    applyFocus(editor, { bounds: getPathBounds([fix]), shouldZoomIn: false });
+  } else if (offset > MAX_WALKER_OFFSET_DP) {
+    moveCamera(editor, { lat: fix.lat, lng: fix.lng, zoom: viewport.camera.zoom });
   }
 }
 

@@ -179,8 +179,8 @@ describe('the contents sheet', () => {
   test('searches without case or accents', async () => {
     await openContents({ markers: [distantMarker, buildMarker({ title: 'Well' })] });
     fireEvent.changeText(screen.getByRole('searchbox'), 'CAFE');
-    expect(screen.getByText('Café')).toBeOnTheScreen();
-    expect(screen.queryByText('Well')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Café' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Well' })).toBeNull();
   });
 
   test('flies to the tapped item and selects it', async () => {
