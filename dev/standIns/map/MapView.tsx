@@ -1,8 +1,12 @@
 import 'leaflet/dist/leaflet.css';
 import type { GridLayer, LeafletMouseEvent } from 'leaflet';
 import { Component, createRef, type CSSProperties, type Ref } from 'react';
-import type { Camera } from '../../../src/geometry/types';
-import { unprojectFromScreen } from '../../../src/geometry/viewport';
+import type { Camera, Point } from '../../../src/geometry/types';
+import {
+  projectToScreen,
+  unprojectFromScreen,
+  type Viewport,
+} from '../../../src/geometry/viewport';
 import type { MapHandle, MapViewProps } from '../../../src/services/map';
 import type { MapState } from '../../controls';
 import { getScenario, useScenario } from '../../scenario';
@@ -25,6 +29,10 @@ const PASSIVE_FILL: CSSProperties = { ...FILL, pointerEvents: 'none' };
 
 const mountedMaps: LeafletMapView[] = [];
 
+function translateElement(element: HTMLElement, { x, y }: Point): void {
+  element.style.translate = `${x}px ${y}px`;
+}
+
 export function getMapState(): MapState | undefined {
   return mountedMaps.at(-1)?.getState();
 }
@@ -38,6 +46,8 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
   private readonly resizeObserver = new ResizeObserver(() => this.updateFrame());
   private camera!: MapCamera;
   private tiles?: { layer: GridLayer; style: MapStyle };
+  /** The viewport in which the annotations were last positioned. */
+  private annotationViewport?: Viewport;
   private isReady = false;
   private isSettled = false;
   private readyTimer?: number;
@@ -97,6 +107,7 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
       this.updateFrame();
     }
     this.updateTiles();
+    this.annotationViewport = undefined;
     this.drawFeatures();
   }
 
@@ -151,11 +162,18 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
     }
     const viewport = this.camera.getViewport();
     drawOverlay(this.overlay.current!, viewport, this.props.shapes, this.getStyle());
-    const elements = this.annotationPane.current!.children;
-    this.props.annotations.forEach((annotation, index) => {
-      const { x, y } = getAnnotationOrigin(viewport, annotation);
-      (elements[index] as HTMLElement).style.translate = `${x}px ${y}px`;
-    });
+    if (viewport.worldSize !== this.annotationViewport?.worldSize) {
+      this.annotationViewport = viewport;
+      this.props.annotations.forEach((annotation, index) => {
+        const element = this.annotationPane.current!.children[index] as HTMLElement;
+        translateElement(element, getAnnotationOrigin(viewport, annotation));
+      });
+    }
+    // A pan moves the whole pane, which the browser does without painting it again.
+    const { camera } = this.annotationViewport;
+    const start = projectToScreen(this.annotationViewport, camera);
+    const end = projectToScreen(viewport, camera);
+    translateElement(this.annotationPane.current!, { x: end.x - start.x, y: end.y - start.y });
   }
 
   private handleMoveStart() {
@@ -199,7 +217,7 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
       >
         <div ref={this.tilePane} style={{ ...FILL, background: 'none' }} />
         <canvas ref={this.overlay} style={PASSIVE_FILL} />
-        <div ref={this.annotationPane} style={PASSIVE_FILL}>
+        <div ref={this.annotationPane} style={{ ...PASSIVE_FILL, willChange: 'translate' }}>
           {this.isReady &&
             this.props.annotations.map(({ key, size, zIndex, content }) => (
               <div

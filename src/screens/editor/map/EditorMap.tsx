@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useRef, useState } from 'react';
 import type { LatLng } from '../../../geometry/types';
 import { projectToScreen, type MapPadding } from '../../../geometry/viewport';
 import type { MapType } from '../../../model/project';
@@ -38,6 +38,9 @@ export const EditorMap = memo(function EditorMap({
   const [initialCamera] = useState(() => editor.camera.getViewport().camera);
   const isMapUsable = useCameraState((state) => state.isMapReady) && !haveTilesFailed;
   const { shapes, annotations } = useMapContent();
+  // Hundreds of pins render in slices. The substitute's are dropped if the map is ready first.
+  const mapAnnotations = useDeferredValue(isMapUsable ? annotations : NO_ITEMS);
+  const substituteAnnotations = useDeferredValue(isMapUsable ? NO_ITEMS : annotations, NO_ITEMS);
 
   function handleReady(): void {
     if (mapRef.current) {
@@ -63,14 +66,14 @@ export const EditorMap = memo(function EditorMap({
         colorScheme={isDark ? 'dark' : 'light'}
         padding={padding}
         shapes={isMapUsable ? shapes : NO_ITEMS}
-        annotations={isMapUsable ? annotations : NO_ITEMS}
+        annotations={mapAnnotations}
         onReady={handleReady}
         onTilesLoad={onTilesLoad}
         onGestureStart={handleGestureStart}
         onRegionSettle={editor.camera.handleRegionSettle}
         onPress={handlePress}
       />
-      {!isMapUsable && <MapSubstitute shapes={shapes} annotations={annotations} />}
+      {!isMapUsable && <MapSubstitute shapes={shapes} annotations={substituteAnnotations} />}
       <PreviewLayer />
       <DraftLayer />
       <LiveStroke />
