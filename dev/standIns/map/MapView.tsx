@@ -46,6 +46,8 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
   private readonly resizeObserver = new ResizeObserver(() => this.updateFrame());
   private camera!: MapCamera;
   private tiles?: { layer: GridLayer; style: MapStyle };
+  /** Those in the DOM. During an unfinished render, `props` already holds the next ones. */
+  private annotations: MapViewProps['annotations'] = [];
   /** The viewport in which the annotations were last positioned. */
   private annotationViewport?: Viewport;
   private isReady = false;
@@ -77,7 +79,7 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
     return {
       viewport: this.camera.getViewport(),
       shapes: this.props.shapes,
-      annotations: this.props.annotations.map(({ content, ...placement }) => placement),
+      annotations: this.annotations.map(({ content, ...placement }) => placement),
       isSettled: (this.isSettled && !isLoadingTiles) || getScenario().map === 'neverReady',
     };
   }
@@ -103,11 +105,12 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
   }
 
   override componentDidUpdate({ padding }: MapViewProps) {
+    this.annotations = this.isReady ? this.props.annotations : [];
+    this.annotationViewport = undefined;
     if (padding.top !== this.props.padding.top || padding.bottom !== this.props.padding.bottom) {
       this.updateFrame();
     }
     this.updateTiles();
-    this.annotationViewport = undefined;
     this.drawFeatures();
   }
 
@@ -164,7 +167,7 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
     drawOverlay(this.overlay.current!, viewport, this.props.shapes, this.getStyle());
     if (viewport.worldSize !== this.annotationViewport?.worldSize) {
       this.annotationViewport = viewport;
-      this.props.annotations.forEach((annotation, index) => {
+      this.annotations.forEach((annotation, index) => {
         const element = this.annotationPane.current!.children[index] as HTMLElement;
         translateElement(element, getAnnotationOrigin(viewport, annotation));
       });
@@ -199,7 +202,7 @@ class LeafletMapView extends Component<Omit<MapViewProps, 'ref'>> implements Map
   private handleClick({ containerPoint }: LeafletMouseEvent) {
     if (this.isReady) {
       const viewport = this.camera.getViewport();
-      const annotation = findAnnotationAt(viewport, this.props.annotations, containerPoint);
+      const annotation = findAnnotationAt(viewport, this.annotations, containerPoint);
       this.props.onPress?.(annotation?.position ?? unprojectFromScreen(viewport, containerPoint));
     }
   }
