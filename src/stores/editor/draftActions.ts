@@ -9,6 +9,7 @@ import type { Editor } from './editor';
 import { getDrawingKind } from './editorState';
 import { updateShape } from './featureActions';
 import { applyTool, endTool } from './toolActions';
+import { pauseWalk } from './walkActions';
 
 const WALK_ENDED = { walkStatus: 'idle', lastTrackedAtMs: null } as const;
 
@@ -60,8 +61,8 @@ export function completeDraft(editor: Editor): void {
 export function undoDraft(editor: Editor): void {
   const { draft } = editor.store.getState();
   setDraft(editor, draft && undoDraftStep(draft));
-  // Without this, the next fix would join the shortened track as if it had been walked.
-  editor.store.setState({ lastTrackedAtMs: null });
+  // Otherwise the next fix would draw the removed stretch again.
+  pauseWalk(editor);
 }
 
 export function discardDraft(editor: Editor): void {

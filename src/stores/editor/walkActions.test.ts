@@ -81,14 +81,16 @@ test('standing still with a signal leaves no gap', async () => {
 });
 
 test.each([
-  ['pausing', pauseWalk, 1],
-  ['choosing another input method', (editor) => setInputMethod(editor, 'vertex'), 1],
-  ['choosing Marker mode', (editor) => setMode(editor, 'marker'), 2],
+  ['pausing', pauseWalk, 2],
+  ['Undo', undoDraft, 1],
+  ['choosing another input method', (editor) => setInputMethod(editor, 'vertex'), 2],
+  ['choosing Marker mode', (editor) => setMode(editor, 'marker'), 3],
 ])('after %s, a further fix leaves the expected number of points', async (_name, act, count) => {
   const { editor, walkEastTo, getPointCount } = await startWalking();
   walkEastTo(0);
-  act(editor);
   walkEastTo(20);
+  act(editor);
+  walkEastTo(40);
   expect(getPointCount()).toBe(count);
 });
 
