@@ -116,6 +116,7 @@ test('a project of 10,000 markers mounts a bounded number, and a cluster zooms i
 }) => {
   const editor = createEditorPage(page, t);
   await editor.openSample('Large survey', { sample: 'largeProject' });
+  await page.getByTestId('map-annotation').first().waitFor();
   const { annotations, viewport } = await editor.waitUntilSettled();
   expect(annotations.length).toBeLessThan(400);
 

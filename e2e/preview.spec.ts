@@ -61,7 +61,9 @@ test('annotations stay on their positions after a pinch to a fractional zoom', a
 });
 
 test('the large sample opens with a bounded number of annotations', async ({ page }) => {
-  const { annotations } = await openProject(page, 'Large survey', { sample: 'largeProject' });
+  await openProject(page, 'Large survey', { sample: 'largeProject' });
+  await page.getByTestId('map-annotation').first().waitFor();
+  const { annotations } = await waitForMap(page);
   expect(annotations.length).toBeGreaterThan(0);
   expect(annotations.length).toBeLessThan(1_000);
 });
