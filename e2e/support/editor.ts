@@ -4,7 +4,7 @@ import type { LatLng, Point } from '../../src/geometry/types';
 import { getMetersPerDp, projectToScreen } from '../../src/geometry/viewport';
 import type { Translate } from './fixtures';
 import { expect, openPreview, waitForAnimations, waitForMap } from './index';
-import { dragThrough, liftFingers, tapAt } from './touch';
+import { dragThrough, tapAt } from './touch';
 
 /** Half of the slider's thumb, which its track leaves free at both ends. */
 const SLIDER_INSET = 10;
@@ -93,13 +93,8 @@ export function createEditorPage(page: Page, t: Translate) {
       const { viewport } = await waitUntilSettled();
       const { width, height, padding } = viewport.frame;
       const start = { x: width / 2, y: height - padding.bottom + 10 };
-      await dragThrough(page, [start, { ...start, y: height - 160 }], {
-        stepDp: 10,
-        shouldLift: false,
-      });
-      // A pause before the lift leaves the swipe without momentum.
-      await waitForAnimations(page);
-      await liftFingers(page);
+      // Small steps leave the swipe too little momentum to pass the stop and close the sheet.
+      await dragThrough(page, [start, { ...start, y: height - 200 }], { stepDp: 2 });
     },
 
     async trace(positions: LatLng[]) {
