@@ -1,11 +1,10 @@
 import type { MarkerCluster } from '../geometry/clustering';
-import { densifyPath } from '../geometry/densify';
 import { getDistanceToSegment, getPointDistance, isPointInPolygon } from '../geometry/planar';
 import type { Point } from '../geometry/types';
-import { projectPathToScreen, projectToScreen, type Viewport } from '../geometry/viewport';
+import { projectToScreen, type Viewport } from '../geometry/viewport';
 import type { Marker } from '../model/marker';
 import type { Shape } from '../model/shape';
-import { getRings } from './rings';
+import { projectRings } from './rings';
 import type { Scene } from './scene';
 import { filterShapesNear, findNearest } from './screenGeometry';
 
@@ -83,9 +82,7 @@ interface ShapeCandidate {
 
 function createCandidate(shape: Shape, viewport: Viewport, point: Point): ShapeCandidate {
   const isClosed = shape.kind === 'polygon';
-  const rings = getRings(shape).map((ring) =>
-    projectPathToScreen(viewport, densifyPath(ring, isClosed)),
-  );
+  const rings = projectRings(shape, viewport);
   return {
     shape,
     outlineDistance: getDistanceToPath(point, rings[0], isClosed),

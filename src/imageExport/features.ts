@@ -1,8 +1,8 @@
+import { projectRings } from '../editor/rings';
 import type { Scene } from '../editor/scene';
-import { densifyPath } from '../geometry/densify';
 import { isPointInPolygon } from '../geometry/planar';
 import type { Point } from '../geometry/types';
-import { projectPathToScreen, projectToScreen, type Viewport } from '../geometry/viewport';
+import { projectToScreen, type Viewport } from '../geometry/viewport';
 import type { Shape } from '../model/shape';
 import { CLUSTER_SIZE, createClusterDrawing } from '../theme/mapFeatures/cluster';
 import { LABEL_LINE_HEIGHT, LABEL_STYLE, type LabelContent } from '../theme/mapFeatures/label';
@@ -37,9 +37,7 @@ export function projectVisibleShapes(shapes: Shape[], viewport: Viewport): Proje
   const frameRect = getFrameRect(viewport);
   return shapes.flatMap((shape) => {
     const isPolygon = shape.kind === 'polygon';
-    const contours = [shape.points, ...shape.holes].map((points) =>
-      projectPathToScreen(viewport, densifyPath(points, isPolygon)),
-    );
+    const contours = projectRings(shape, viewport);
     const isVisible =
       contours.some((points) => doesPathTouchRect(points, isPolygon, frameRect)) ||
       (isPolygon && isPointInPolygon(frameRect, contours));

@@ -36,7 +36,7 @@ export interface CameraController {
   /** Ends any movement, so that the map shows exactly `viewport`. */
   stop(): void;
   /** Whether a gesture on the native map has moved it to a position that is not known yet. */
-  isGliding(): boolean;
+  isMapGestureActive(): boolean;
   /** Whether a gesture or `moveTo` has ever moved the camera. */
   hasMoved(): boolean;
   startGesture(points: Point[]): CameraGestureHandler;
@@ -57,7 +57,7 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
   const getViewport = () => store.getState().viewport;
   let map: MapHandle | null = null;
   let isOverlayGestureActive = false;
-  let isGliding = false;
+  let isMapGestureActive = false;
   let hasMoved = false;
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -67,7 +67,7 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
 
   function setViewport(viewport: Viewport, isMoving: boolean): void {
     clearTimeout(settleTimer);
-    isGliding = false;
+    isMapGestureActive = false;
     const { settledViewport } = store.getState();
     store.setState({
       viewport,
@@ -84,7 +84,7 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
   return {
     store,
     getViewport,
-    isGliding: () => isGliding,
+    isMapGestureActive: () => isMapGestureActive,
     hasMoved: () => hasMoved,
     attachMap(readyMap) {
       map = readyMap;
@@ -97,7 +97,7 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
     },
     setFrame(nextFrame) {
       const viewport = reframeViewport(getViewport(), nextFrame);
-      if (isGliding) {
+      if (isMapGestureActive) {
         // A command would send the map back to where the gesture began.
         store.setState({ viewport });
       } else {
@@ -141,7 +141,7 @@ export function createCameraController(unpaddedCamera: Camera, frame: MapFrame):
       };
     },
     handleMapGestureStart() {
-      isGliding = true;
+      isMapGestureActive = true;
       hasMoved = true;
       clearTimeout(settleTimer);
       store.setState({ isMoving: true });

@@ -64,7 +64,7 @@ function startDrag(editor: Editor, start: Point): DragHandler | null {
 export function createTouchDelegate(editor: Editor): TouchDelegate {
   return {
     handleTap(point) {
-      if (!editor.camera.isGliding()) {
+      if (!editor.camera.isMapGestureActive()) {
         handleTap(editor, point);
       }
     },

@@ -1,4 +1,5 @@
 import { getShapeBounds } from '../../editor/featureBounds';
+import { getRings } from '../../editor/rings';
 import { findLabelAnchor, findPathMidpoint } from '../../geometry/labelAnchor';
 import { projectBoundsToWorld } from '../../geometry/mercator';
 import type { LatLng, Size } from '../../geometry/types';
@@ -41,7 +42,7 @@ export function doesLabelFit(shape: Shape, size: Size, viewport: Viewport): bool
     return false;
   }
   const rect = createAnchoredRect(projectToScreen(viewport, findLabelPosition(shape)), size);
-  return ![shape.points, ...shape.holes].some((ring) =>
+  return !getRings(shape).some((ring) =>
     doesPathTouchRect(projectPathToScreen(viewport, ring), true, rect),
   );
 }
