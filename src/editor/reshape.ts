@@ -63,7 +63,14 @@ export function createHandleMover<Geometry extends ShapeGeometry>(
   const geometry = handle.type === 'midpoint' ? insertVertex(original, handle) : original;
   const ring = getRings(geometry)[handle.ringIndex];
   const path = projectPathToScreen(viewport, ring);
-  const weights = ring.map((_, index): number => (index === handle.vertexIndex ? 1 : 0));
+  // A ring too small on screen for a second handle has no stretch to bend, so it moves whole.
+  const isOnlyHandle =
+    handle.type === 'vertex' &&
+    handle.previousIndex === handle.vertexIndex &&
+    handle.nextIndex === handle.vertexIndex;
+  const weights = ring.map((_, index): number =>
+    isOnlyHandle || index === handle.vertexIndex ? 1 : 0,
+  );
   if (handle.type === 'vertex') {
     assignWeights(weights, path, handle.vertexIndex, handle.previousIndex, -1);
     assignWeights(weights, path, handle.vertexIndex, handle.nextIndex, 1);

@@ -140,6 +140,14 @@ describe('a dense outline', () => {
   });
 });
 
+test('a hole with a single handle moves whole instead of growing a spike', async () => {
+  const hole = createCircle(3, 30, PLOT_A_CAMERA);
+  const shape = buildShape({ holes: [hole] });
+  const { drag, toScreen, getShape } = await selectOnlyShape(shape);
+  drag([toScreen(hole[0]), offsetPoint(toScreen(hole[0]), 40, 0)]);
+  expect(toScreen(getShape().holes[0][15]).x).toBeCloseTo(toScreen(hole[15]).x + 40);
+});
+
 test('vertices can be deleted down to a triangle', async () => {
   const { editor, getShape } = await selectOnlyShape();
   const vertex = { ringIndex: 0, vertexIndex: 0 };
