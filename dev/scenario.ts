@@ -11,6 +11,7 @@ const scenarioSchema = z
     location: z.enum(['denied', 'approximate', 'timeout', 'unavailable']),
     photos: z.enum(['denied']),
     memory: z.enum(['low']),
+    backup: z.enum(['tooLarge']),
     review: z.enum(['unavailable']),
     storage: z.enum(['failingWrites', 'unreadable', 'slow', 'newerVersion', 'damaged']),
   })

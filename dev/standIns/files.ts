@@ -1,3 +1,5 @@
+import { checkLimit } from '../../src/formats/fileError';
+import { MAX_BACKUP_MB } from '../../src/formats/limits';
 import type {
   ExternalFile,
   FileService,
@@ -49,6 +51,9 @@ export const files: FileService = {
     };
   },
   async writeTemporaryFile(fileName, mimeType, chunks) {
+    if (getScenario().backup === 'tooLarge' && mimeType === 'application/zip') {
+      checkLimit('backupTooLarge', Infinity, MAX_BACKUP_MB);
+    }
     const parts = [];
     for await (const chunk of chunks) {
       parts.push(chunk.slice());

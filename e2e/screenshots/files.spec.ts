@@ -139,6 +139,9 @@ test('backup and restore', async ({ page, t }) => {
   await openBackup({ storage: 'damaged' });
   await captureText(page, t('files.backup.done'), 'backup-incomplete');
 
+  await openBackup({ sample: 'projects', backup: 'tooLarge' });
+  await captureText(page, t('files.errors.backupTooLarge.title'), 'backup-too-large');
+
   await openBackup({ sample: 'projects' });
   await captureText(page, t('files.backup.done'), 'backup-ready');
   await getButton(page, t('files.backup.share')).tap();
